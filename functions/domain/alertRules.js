@@ -1,0 +1,57 @@
+import groupBy from 'lodash/groupBy.js';
+import maxBy from 'lodash/maxBy.js';
+import { addDaysToDate, convertLocalToUtc, getLocalDateTime } from './localTime.js';
+import { applyRatingWeight, getBestSessions, MATCH_SCORE, MIN_BEST_RATING } from './matching.js';
+import { GOOD_PREDICTED_RATING } from './ratingModel.js';
+
+export const DEFAULT_ALERT_PREFERENCES = {
+    minScore: MATCH_SCORE,
+    quietStart: '22:00',
+    quietEnd: '06:00',
+    includesPredictedDays: false,
+};
+
+function findAlertHour(dayHours, { minScore, includesPredictedDays }) {
+    const matchingHours = dayHours.filter(
+        (hour) => hour.matchedSession?.rating >= MIN_BEST_RATING && hour.score >= minScore,
+    );
+    if (matchingHours.length > 0) {
+        return { kind: 'match', hour: maxBy(matchingHours, 'score') };
+    }
+    const predictedHour = maxBy(dayHours, 'prediction.rating');
+    if (includesPredictedDays && predictedHour?.prediction.rating >= GOOD_PREDICTED_RATING) {
+        return { kind: 'predicted', hour: predictedHour };
+    }
+    return null;
+}
+
+/**
+ * Returns `{ kind, hour }` for each local day with a future daylight hour that satisfies `rule`,
+ * in date order. `hour` is that day's best, and `kind` is 'match' or 'predicted'.
+ */
+export function findAlertDays(scoredHours, rule, nowMs) {
+    const eligibleHours = scoredHours.filter((hour) => hour.isDaylight && hour.timeMs >= nowMs);
+    return Object.values(groupBy(eligibleHours, 'localDate'))
+        .map((dayHours) => findAlertHour(dayHours, rule))
+        .filter(Boolean);
+}
+
+/** Returns the highest score that a spot's best sessions can give, or null with none. */
+export function getMaxAlertScore(sessions) {
+    const topSession = maxBy(getBestSessions(sessions), 'rating');
+    return topSession ? applyRatingWeight(100, topSession.rating) : null;
+}
+
+/** Returns the ISO time at which the current quiet hours end, or null outside quiet hours. */
+export function getQuietHoursEnd({ quietStart, quietEnd }, nowMs, timezone) {
+    const { date, time } = getLocalDateTime(nowMs, timezone);
+    const isQuiet =
+        quietStart <= quietEnd
+            ? time >= quietStart && time < quietEnd
+            : time >= quietStart || time < quietEnd;
+    if (!isQuiet) {
+        return null;
+    }
+    const endDate = time < quietEnd ? date : addDaysToDate(date, 1);
+    return convertLocalToUtc({ date: endDate, time: quietEnd }, timezone);
+}
