@@ -1,0 +1,59 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+/** Also named in app.config.js, as the channel of a push that specifies none. */
+const ALERT_CHANNEL_ID = 'surf-alerts';
+
+/** The phone's half of PushService; `send` belongs to the server. */
+export function createPushService() {
+    Notifications.setNotificationHandler({
+        handleNotification: async () => ({
+            shouldShowBanner: true,
+            shouldShowList: true,
+            shouldPlaySound: true,
+            shouldSetBadge: false,
+        }),
+    });
+
+    return {
+        /** Resolves to 'granted', 'denied' or 'undetermined', without prompting. */
+        async getPermissionStatus() {
+            const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+            if (granted) {
+                return 'granted';
+            }
+            // Android 13 reports 'denied' before its first prompt, so `status` cannot be used.
+            return canAskAgain ? 'undetermined' : 'denied';
+        },
+
+        /** Asks for permission if needed. Resolves to the device's token, or null when refused. */
+        async register() {
+            if (Platform.OS === 'android') {
+                // Android 13 shows the permission prompt only once a channel exists.
+                await Notifications.setNotificationChannelAsync(ALERT_CHANNEL_ID, {
+                    name: 'Surf alerts',
+                    importance: Notifications.AndroidImportance.HIGH,
+                });
+            }
+            const { granted } = await Notifications.requestPermissionsAsync();
+            return granted ? (await Notifications.getDevicePushTokenAsync()).data : null;
+        },
+
+        unregister: () => Notifications.unregisterForNotificationsAsync(),
+
+        /** Calls `listener` with the data of each tapped push, including one that launched the app. */
+        onReceive(listener) {
+            const handleResponse = (response) => {
+                Notifications.clearLastNotificationResponse();
+                listener(response.notification.request.content.data);
+            };
+            const launchResponse = Notifications.getLastNotificationResponse();
+            if (launchResponse) {
+                handleResponse(launchResponse);
+            }
+            const subscription =
+                Notifications.addNotificationResponseReceivedListener(handleResponse);
+            return () => subscription.remove();
+        },
+    };
+}

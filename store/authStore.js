@@ -1,0 +1,96 @@
+import { getDefaultUnits } from '@swellback/domain';
+import pTimeout from 'p-timeout';
+import { createStore } from 'zustand/vanilla';
+import { logBackgroundError } from '../utils/logging.js';
+import { openAccount } from './openAccount.js';
+
+export const SIGN_IN_TIMEOUT_MS = 20_000;
+
+/** Firebase Auth makes a request before it reports a restored user; this key avoids that wait. */
+const SIGNED_IN_UID_KEY = 'swellback/signedInUid';
+
+/** Holds the open account, which is null when signed out, and the actions that change it. */
+export function createAuthStore(services) {
+    const { auth, callables, identity, push, storage, system } = services;
+
+    return createStore((setState, getState) => {
+        let stopWatchingAuth;
+
+        async function closeAccount() {
+            stopWatchingAuth();
+            getState().account?.stopSync();
+            setState({ account: null });
+            await storage.removeItem(SIGNED_IN_UID_KEY).catch(logBackgroundError);
+            await auth.signOut().catch(logBackgroundError);
+        }
+
+        async function eraseAccount() {
+            const { account } = getState();
+            await closeAccount();
+            await account?.eraseDeviceData();
+        }
+
+        async function activateAccount(uid, profile) {
+            const account = await openAccount({
+                uid,
+                services,
+                profile,
+                onAccountDeleted: eraseAccount,
+            });
+            setState({ account });
+            stopWatchingAuth = auth.onUidChange((authUid) => authUid !== uid && closeAccount());
+        }
+
+        return {
+            isRestoring: true,
+            account: null,
+
+            async restoreAccount() {
+                try {
+                    const uid = await storage.getItem(SIGNED_IN_UID_KEY);
+                    if (uid) {
+                        await activateAccount(uid);
+                    }
+                } catch (error) {
+                    logBackgroundError(error);
+                }
+                setState({ isRestoring: false });
+            },
+
+            /** Resolves with no account when the user cancels. Rejects on a failure or timeout. */
+            async signIn(provider) {
+                const identityToken = await identity.requestToken(provider);
+                if (!identityToken) {
+                    return;
+                }
+                await pTimeout(auth.signIn(identityToken), { milliseconds: SIGN_IN_TIMEOUT_MS });
+                const { regionCode, timezone, uses24HourClock } = system.getLocale();
+                const units = getDefaultUnits(regionCode);
+                const profile = await callables.createUserProfile({
+                    units,
+                    timezone,
+                    uses24HourClock,
+                });
+                await storage
+                    .setItem(SIGNED_IN_UID_KEY, profile.user.uid)
+                    .catch(logBackgroundError);
+                await activateAccount(profile.user.uid, profile);
+            },
+
+            async signOut() {
+                const { user, connectionStatus } = getState().account.store.getState();
+                // Offline, the server keeps the token, so the device also invalidates it.
+                if (user?.pushToken && connectionStatus !== 'offline') {
+                    await callables.setPushToken({ pushToken: null }).catch(logBackgroundError);
+                }
+                push.unregister().catch(logBackgroundError);
+                await closeAccount();
+            },
+
+            async deleteAccount() {
+                await callables.deleteAccount();
+                await eraseAccount();
+            },
+        };
+    });
+}

@@ -1,0 +1,85 @@
+import { MINUTE_MS } from '@swellback/domain';
+import { logBackgroundError } from '../utils/logging.js';
+import { watchState } from './accountStore.js';
+import { startRatingModelUpdates } from './ratingModels.js';
+import { createServerSync } from './serverSync.js';
+import { createSnapshotResolver } from './snapshotResolver.js';
+
+/** Decides when each piece of background work runs, until `context.signal` is aborted. */
+export function startBackgroundSync(context, { actions, onAccountDeleted }) {
+    const { store, services, connection, writeQueue, forecastCache, signal } = context;
+    const serverSync = createServerSync(context, { onAccountDeleted });
+    const resolvePendingSnapshots = createSnapshotResolver(context);
+
+    function syncDeviceSettings() {
+        if (store.getState().user) {
+            actions.syncLocale().catch(logBackgroundError);
+            actions.syncPushRegistration().catch(logBackgroundError);
+            actions.syncPlan().catch(logBackgroundError);
+        }
+    }
+
+    function syncForecasts() {
+        forecastCache.removeObsoleteForecasts();
+        forecastCache.refreshStaleForecasts();
+    }
+
+    function resumeServerWork() {
+        writeQueue.sendPendingWrites();
+        resolvePendingSnapshots();
+        serverSync.verifySessionCount();
+        forecastCache.refreshStaleForecasts();
+    }
+
+    function handleMinuteTick() {
+        store.setState({ nowMs: services.clock.getNowMs() });
+        if (connection.isOnline()) {
+            forecastCache.refreshStaleForecasts();
+        }
+    }
+
+    function handleForeground() {
+        store.setState({ nowMs: services.clock.getNowMs() });
+        if (!connection.isOnline()) {
+            connection.resetConnection();
+        }
+        resumeServerWork();
+        syncDeviceSettings();
+    }
+
+    function handleConnectivityChange(isConnected) {
+        if (!isConnected) {
+            connection.reportNoNetwork();
+        } else if (store.getState().connectionStatus === 'offline') {
+            connection.resetConnection();
+        }
+    }
+
+    function handlePendingWritesChange(pendingWrites) {
+        if (pendingWrites.length === 0) {
+            resolvePendingSnapshots();
+            serverSync.verifySessionCount();
+        }
+    }
+
+    const minuteTimer = setInterval(handleMinuteTick, MINUTE_MS);
+    const cancelFunctions = [
+        () => clearInterval(minuteTimer),
+        services.system.onForeground(handleForeground),
+        services.network.onConnectivityChange(handleConnectivityChange),
+        watchState(
+            store,
+            'connectionStatus',
+            (status) => status === 'online' && resumeServerWork(),
+        ),
+        watchState(store, 'pendingWrites', handlePendingWritesChange),
+        watchState(store, 'sessions', resolvePendingSnapshots),
+        watchState(store, 'spots', syncForecasts),
+        startRatingModelUpdates(store),
+    ];
+    signal.addEventListener('abort', () => cancelFunctions.forEach((cancel) => cancel()));
+
+    serverSync.startListening();
+    syncForecasts();
+    syncDeviceSettings();
+}

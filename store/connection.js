@@ -1,0 +1,65 @@
+import { logBackgroundError } from '../utils/logging.js';
+
+/** How long the server may stay silent before the app presents itself as offline. */
+export const OFFLINE_DELAY_MS = 8_000;
+
+const FIRST_RESPONSE_TIMEOUT_MS = 8_000;
+const MAX_RESPONSE_TIMEOUT_MS = 60_000;
+
+/**
+ * Maintains `connectionStatus`. Only a response from Firestore makes it 'online', because a phone
+ * can report a network that carries no traffic.
+ */
+export function createConnection({ store, database, signal }) {
+    let offlineTimer;
+    signal.addEventListener('abort', () => clearTimeout(offlineTimer));
+
+    const getStatus = () => store.getState().connectionStatus;
+
+    function setStatus(connectionStatus) {
+        clearTimeout(offlineTimer);
+        if (connectionStatus === 'connecting') {
+            offlineTimer = setTimeout(() => setStatus('offline'), OFFLINE_DELAY_MS);
+        }
+        store.setState({ connectionStatus });
+    }
+
+    function resetConnection() {
+        database.resetConnection().catch(logBackgroundError);
+    }
+
+    setStatus('connecting');
+
+    return {
+        resetConnection,
+        isOnline: () => getStatus() === 'online' && !signal.aborted,
+        reportResponse: () => setStatus('online'),
+        reportNoNetwork: () => setStatus('offline'),
+
+        reportDisconnect() {
+            if (getStatus() === 'online') {
+                setStatus('connecting');
+            }
+        },
+
+        /** Awaits a Firestore write, resetting the connection with backoff while it is unanswered. */
+        async waitForWrite(writePromise) {
+            let responseTimer;
+            const clearResponseTimer = () => clearTimeout(responseTimer);
+            const scheduleReset = (timeoutMs) => {
+                responseTimer = setTimeout(() => {
+                    resetConnection();
+                    scheduleReset(Math.min(timeoutMs * 2, MAX_RESPONSE_TIMEOUT_MS));
+                }, timeoutMs);
+            };
+            scheduleReset(FIRST_RESPONSE_TIMEOUT_MS);
+            signal.addEventListener('abort', clearResponseTimer);
+            try {
+                await writePromise;
+            } finally {
+                clearResponseTimer();
+                signal.removeEventListener('abort', clearResponseTimer);
+            }
+        },
+    };
+}

@@ -1,0 +1,88 @@
+import { getLocalDateTime, isForecastFresh } from '@swellback/domain';
+import omit from 'lodash/omit.js';
+import { logBackgroundError } from '../utils/logging.js';
+
+const getStorageKey = (spotId) => `forecast/${spotId}`;
+const getLocationKey = (spot) => `${spot.id}@${spot.lat},${spot.lon}`;
+
+/** Fetches forecasts and keeps the latest one for each spot on the device. */
+export function createForecastCache({ store, services, accountStorage, documentView, signal }) {
+    const requestsByLocationKey = new Map();
+
+    function isCurrentLocation({ spotId, locationKey }) {
+        const spot = documentView.getDocument('spots', spotId);
+        return spot !== null && getLocationKey(spot) === locationKey;
+    }
+
+    function setStatus(spotId, status) {
+        store.setState(({ forecastStatusBySpotId }) => ({
+            forecastStatusBySpotId: { ...forecastStatusBySpotId, [spotId]: status },
+        }));
+    }
+
+    function storeForecast(forecast) {
+        store.setState(({ forecastsBySpotId }) => ({
+            forecastsBySpotId: { ...forecastsBySpotId, [forecast.spotId]: forecast },
+        }));
+        accountStorage
+            .saveValues({ [getStorageKey(forecast.spotId)]: forecast })
+            .catch(logBackgroundError);
+    }
+
+    async function fetchForecast(spotId, locationKey) {
+        setStatus(spotId, 'loading');
+        try {
+            const forecast = { ...(await services.callables.getForecast({ spotId })), locationKey };
+            if (isCurrentLocation(forecast) && !signal.aborted) {
+                storeForecast(forecast);
+                setStatus(spotId, undefined);
+            }
+        } catch (error) {
+            logBackgroundError(error);
+            setStatus(spotId, 'failed');
+        }
+        requestsByLocationKey.delete(locationKey);
+    }
+
+    /** Never rejects: a failure keeps the cached forecast and sets the spot's status. */
+    function refreshForecast(spot) {
+        const locationKey = getLocationKey(spot);
+        if (!requestsByLocationKey.has(locationKey)) {
+            requestsByLocationKey.set(locationKey, fetchForecast(spot.id, locationKey));
+        }
+        return requestsByLocationKey.get(locationKey);
+    }
+
+    function needsRefresh(spot) {
+        const { forecastsBySpotId, forecastStatusBySpotId } = store.getState();
+        const forecast = forecastsBySpotId[spot.id];
+        const nowMs = services.clock.getNowMs();
+        const getDate = (instant) => getLocalDateTime(instant, spot.timezone).date;
+        return (
+            !forecast ||
+            forecastStatusBySpotId[spot.id] === 'failed' ||
+            !isForecastFresh(forecast, nowMs) ||
+            getDate(forecast.hours[0].time) < getDate(nowMs)
+        );
+    }
+
+    return {
+        refreshForecast,
+
+        refreshStaleForecasts() {
+            store.getState().spots.filter(needsRefresh).forEach(refreshForecast);
+        },
+
+        /** Drops the forecasts of spots that were deleted or moved. */
+        removeObsoleteForecasts() {
+            const { forecastsBySpotId } = store.getState();
+            const obsoleteSpotIds = Object.keys(forecastsBySpotId).filter(
+                (spotId) => !isCurrentLocation(forecastsBySpotId[spotId]),
+            );
+            store.setState({ forecastsBySpotId: omit(forecastsBySpotId, obsoleteSpotIds) });
+            obsoleteSpotIds.forEach((spotId) =>
+                accountStorage.removeValue(getStorageKey(spotId)).catch(logBackgroundError),
+            );
+        },
+    };
+}

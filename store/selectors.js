@@ -1,0 +1,53 @@
+import {
+    addRatingPredictions,
+    FREE_SPOT_LIMIT,
+    hasPremium,
+    isSpotActive,
+    scoreForecastHours,
+} from '@swellback/domain';
+import { memoizeByIdentity } from '../utils/memoizeByIdentity.js';
+
+const NO_SESSIONS = [];
+
+export function selectSpotSessions(state, spotId) {
+    return state.sessionsBySpotId[spotId] ?? NO_SESSIONS;
+}
+
+export function selectSpot(state, spotId) {
+    return state.spots.find((spot) => spot.id === spotId) ?? null;
+}
+
+export function selectSession(state, sessionId) {
+    return state.sessions.find((session) => session.id === sessionId) ?? null;
+}
+
+export function selectIsOffline(state) {
+    return state.connectionStatus === 'offline';
+}
+
+export function selectHasPremium(state) {
+    return hasPremium(state.user, state.nowMs);
+}
+
+export function selectIsSpotLocked({ user, spots, nowMs }, spotId) {
+    // A new spot can arrive just before the user document that lists it as active.
+    return spots.length > FREE_SPOT_LIMIT && !isSpotActive({ user, spotId, nowMs });
+}
+
+// The store keeps the identity of a forecast and of a spot's sessions until their content
+// changes, so all screens share one computation.
+const getScoredHours = memoizeByIdentity((forecast, spot, sessions) =>
+    scoreForecastHours({ spot, forecast, sessions }),
+);
+
+const getPredictedHours = memoizeByIdentity(addRatingPredictions);
+
+/** Returns the spot's scored hours, with predictions once its model is fitted, or null. */
+export function selectScoredHours(state, spot) {
+    const forecast = state.forecastsBySpotId[spot.id];
+    if (!forecast) {
+        return null;
+    }
+    const scoredHours = getScoredHours(forecast, spot, selectSpotSessions(state, spot.id));
+    return getPredictedHours(scoredHours, state.ratingModelsBySpotId[spot.id] ?? null);
+}
