@@ -1,0 +1,11 @@
+/** The failures that the fake provider simulates. The app bundles this file, so it has no imports. */
+export const PROVIDER_FAULTS = [
+    'timeout',
+    'rate-limit',
+    'server-error',
+    'truncated-json',
+    'nulls',
+    'null-wind',
+    'wrong-unit',
+    'slow',
+];
