@@ -12,11 +12,9 @@ export const DEFAULT_ALERT_PREFERENCES = {
 };
 
 function findAlertHour(dayHours, { minScore, includesPredictedDays }) {
-    const matchingHours = dayHours.filter(
-        (hour) => hour.matchedSession?.rating >= MIN_BEST_RATING && hour.score >= minScore,
-    );
-    if (matchingHours.length > 0) {
-        return { kind: 'match', hour: maxBy(matchingHours, 'score') };
+    const matchedHour = maxBy(dayHours, 'score');
+    if (matchedHour.score >= minScore) {
+        return { kind: 'match', hour: matchedHour };
     }
     const predictedHour = maxBy(dayHours, 'prediction.rating');
     if (includesPredictedDays && predictedHour?.prediction.rating >= GOOD_PREDICTED_RATING) {
@@ -27,10 +25,16 @@ function findAlertHour(dayHours, { minScore, includesPredictedDays }) {
 
 /**
  * Returns `{ kind, hour }` for each local day with a future daylight hour that satisfies `rule`,
- * in date order. `hour` is that day's best, and `kind` is 'match' or 'predicted'.
+ * in date order. `hour` is that day's best, and `kind` is 'match' or 'predicted'. Both kinds need
+ * a session rated 8 or more, so an hour scored against a fallback session never alerts.
  */
 export function findAlertDays(scoredHours, rule, nowMs) {
-    const eligibleHours = scoredHours.filter((hour) => hour.isDaylight && hour.timeMs >= nowMs);
+    const eligibleHours = scoredHours.filter(
+        (hour) =>
+            hour.isDaylight &&
+            hour.timeMs >= nowMs &&
+            hour.matchedSession?.rating >= MIN_BEST_RATING,
+    );
     return Object.values(groupBy(eligibleHours, 'localDate'))
         .map((dayHours) => findAlertHour(dayHours, rule))
         .filter(Boolean);
@@ -53,5 +57,7 @@ export function getQuietHoursEnd({ quietStart, quietEnd }, nowMs, timezone) {
         return null;
     }
     const endDate = time < quietEnd ? date : addDaysToDate(date, 1);
-    return convertLocalToUtc({ date: endDate, time: quietEnd }, timezone);
+    const endTime = convertLocalToUtc({ date: endDate, time: quietEnd }, timezone);
+    // Quiet hours that have ended do not resume when daylight saving repeats their last hour.
+    return Date.parse(endTime) > nowMs ? endTime : null;
 }

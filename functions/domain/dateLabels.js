@@ -20,7 +20,7 @@ export function formatDayName(localDate, todayDate) {
     return localDate === todayDate ? 'Today' : formatLocalDate(localDate, 'EEE');
 }
 
-/** Returns '14 Oct' within the 11 months before `todayDate`, and '14 Oct 2023' for older dates. */
+/** Returns '14 Oct' in the month of `todayDate` and the 10 before it, otherwise '14 Oct 2023'. */
 export function formatPastDate(localDate, todayDate) {
     const getMonthIndex = (date) => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
     const isRecent = getMonthIndex(todayDate) - getMonthIndex(localDate) < 11;

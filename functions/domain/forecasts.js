@@ -19,9 +19,13 @@ export function isForecastFresh(forecast, nowMs) {
     return nowMs - Date.parse(forecast.fetchedAt) < FORECAST_MAX_AGE_MS;
 }
 
-/** Returns the snapshot of the hour that contains `nowMs`, or null when the forecast has ended. */
+/**
+ * Returns the snapshot of the hour that contains `nowMs`, or null outside the forecast. The first
+ * snapshot also covers the minutes before it, because in a zone with a fractional offset the
+ * forecast starts after local midnight.
+ */
 export function findCurrentSnapshot(forecast, nowMs) {
-    const index = Math.floor((nowMs - Date.parse(forecast.hours[0].time)) / HOUR_MS);
+    const index = Math.trunc((nowMs - Date.parse(forecast.hours[0].time)) / HOUR_MS);
     return forecast.hours[index] ?? null;
 }
 

@@ -35,7 +35,7 @@ export function getReferenceSessions(sessions) {
         return bestSessions;
     }
     const readySessions = sessions.filter(isReadySession);
-    const rankedSessions = orderBy(readySessions, ['rating', 'startAt'], ['desc', 'desc']);
+    const rankedSessions = orderBy(readySessions, ['rating', 'startAt', 'id'], ['desc', 'desc']);
     return rankedSessions.slice(0, FALLBACK_SESSION_COUNT);
 }
 

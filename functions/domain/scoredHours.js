@@ -5,7 +5,6 @@ import { FORECAST_DAY_COUNT } from './forecasts.js';
 import { addDaysToDate, getLocalDateTime } from './localTime.js';
 import { findBestMatch, getReferenceSessions } from './matching.js';
 import { predictRating } from './ratingModel.js';
-import { isCompleteSnapshot } from './snapshots.js';
 
 /**
  * Returns a scored hour for each forecast hour:
@@ -37,9 +36,6 @@ export function addRatingPredictions(scoredHours, ratingModel) {
         return scoredHours;
     }
     return scoredHours.map((hour) => {
-        if (!isCompleteSnapshot(hour.snapshot)) {
-            return hour;
-        }
         const prediction = predictRating(ratingModel, hour.snapshot);
         return prediction.isConfident ? { ...hour, prediction } : hour;
     });

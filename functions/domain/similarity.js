@@ -1,29 +1,18 @@
 import { computeAngleDifference } from './angles.js';
+import { getTotalSeaAsSwell } from './snapshots.js';
 
-const WAVE_HEIGHT = { scale: 0.5, weight: 1.5 };
-const SWELL_PERIOD = { scale: 3, weight: 1 };
-const SWELL_DIRECTION = { scale: 30, weight: 1 };
-const WIND_SPEED = { scale: 4, weight: 1 };
-const WIND_DIRECTION = { scale: 45, weight: 1 };
-const TIDE_HEIGHT = { scale: 0.5, weight: 0.75 };
-
-const TERMS = {
-    waveHeight: WAVE_HEIGHT,
-    swellPeriod: SWELL_PERIOD,
-    swellDirection: SWELL_DIRECTION,
-    windSpeed: WIND_SPEED,
-    windDirection: WIND_DIRECTION,
-    tideHeight: TIDE_HEIGHT,
+// Each term of d² is its coefficient, weight / scale², times the squared difference.
+const COEFFICIENTS = {
+    waveHeight: 1.5 / 0.5 ** 2,
+    swellPeriod: 1 / 3 ** 2,
+    swellDirection: 1 / 30 ** 2,
+    windSpeed: 1 / 4 ** 2,
+    windDirection: 1 / 45 ** 2,
+    tideHeight: 0.75 / 0.5 ** 2,
 };
-
-function weighDifference(difference, term) {
-    const scaledDifference = difference / term.scale;
-    return term.weight * scaledDifference * scaledDifference;
-}
 
 /** Returns `first − second` for each term, in SI units; angle differences are unsigned. */
 function computeDifferences(first, second) {
-    // An estimated swell is the total sea, so it is comparable only with another total sea.
     const usesTotalSea = first.isSwellEstimated || second.isSwellEstimated;
     const firstSwell = usesTotalSea ? getTotalSeaAsSwell(first) : first;
     const secondSwell = usesTotalSea ? getTotalSeaAsSwell(second) : second;
@@ -38,36 +27,36 @@ function computeDifferences(first, second) {
     };
 }
 
-/** A missing value becomes NaN, because arithmetic would read null as zero. */
-function getTotalSeaAsSwell(snapshot) {
-    return { swellPeriodS: snapshot.wavePeriodS ?? NaN, swellDirDeg: snapshot.waveDirDeg ?? NaN };
-}
-
-/**
- * Returns d² = Σ weight · (difference / scale)² for two complete snapshots. The result is NaN
- * when the comparison needs a total-sea value that one snapshot lacks.
- */
+/** Returns d² = Σ weight · (difference / scale)² for two complete snapshots. */
 export function computeSquaredDistance(first, second) {
-    const differences = computeDifferences(first, second);
+    const { waveHeight, swellPeriod, swellDirection, windSpeed, windDirection, tideHeight } =
+        computeDifferences(first, second);
     return (
-        weighDifference(differences.waveHeight, WAVE_HEIGHT) +
-        weighDifference(differences.swellPeriod, SWELL_PERIOD) +
-        weighDifference(differences.swellDirection, SWELL_DIRECTION) +
-        weighDifference(differences.windSpeed, WIND_SPEED) +
-        weighDifference(differences.windDirection, WIND_DIRECTION) +
-        weighDifference(differences.tideHeight, TIDE_HEIGHT)
+        COEFFICIENTS.waveHeight * waveHeight * waveHeight +
+        COEFFICIENTS.swellPeriod * swellPeriod * swellPeriod +
+        COEFFICIENTS.swellDirection * swellDirection * swellDirection +
+        COEFFICIENTS.windSpeed * windSpeed * windSpeed +
+        COEFFICIENTS.windDirection * windDirection * windDirection +
+        COEFFICIENTS.tideHeight * tideHeight * tideHeight
     );
 }
 
-/** A cheap rejection test: true when two or three terms alone exceed `maxSquaredDistance`. */
+/** A cheap rejection test: true when the terms other than swell exceed `maxSquaredDistance`. */
 export function exceedsSquaredDistance(first, second, maxSquaredDistance) {
-    const waveTerm = weighDifference(first.waveHeightM - second.waveHeightM, WAVE_HEIGHT);
-    if (waveTerm > maxSquaredDistance) {
+    const waveHeight = first.waveHeightM - second.waveHeightM;
+    const tideHeight = first.tideHeightM - second.tideHeightM;
+    const heightTerms =
+        COEFFICIENTS.waveHeight * waveHeight * waveHeight +
+        COEFFICIENTS.tideHeight * tideHeight * tideHeight;
+    if (heightTerms > maxSquaredDistance) {
         return true;
     }
-    const tideTerm = weighDifference(first.tideHeightM - second.tideHeightM, TIDE_HEIGHT);
-    const windTerm = weighDifference(first.windSpeedMs - second.windSpeedMs, WIND_SPEED);
-    return waveTerm + tideTerm + windTerm > maxSquaredDistance;
+    const windSpeed = first.windSpeedMs - second.windSpeedMs;
+    const windDirection = computeAngleDifference(first.windDirDeg, second.windDirDeg);
+    const windTerms =
+        COEFFICIENTS.windSpeed * windSpeed * windSpeed +
+        COEFFICIENTS.windDirection * windDirection * windDirection;
+    return heightTerms + windTerms > maxSquaredDistance;
 }
 
 export function convertDistanceToSimilarity(squaredDistance) {
@@ -90,6 +79,6 @@ export function explainSimilarity(forecastSnapshot, sessionSnapshot) {
     return Object.entries(differences).map(([term, difference]) => ({
         term,
         difference,
-        similarity: convertDistanceToSimilarity(weighDifference(difference, TERMS[term])),
+        similarity: convertDistanceToSimilarity(COEFFICIENTS[term] * difference * difference),
     }));
 }

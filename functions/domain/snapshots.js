@@ -1,7 +1,7 @@
 import { formatHeight, formatPeriod, formatSpeed } from './units.js';
 import { getWindType } from './wind.js';
 
-const REQUIRED_FIELDS = [
+export const REQUIRED_SNAPSHOT_FIELDS = [
     'waveHeightM',
     'swellHeightM',
     'swellPeriodS',
@@ -13,7 +13,19 @@ const REQUIRED_FIELDS = [
 
 /** A forecast hour may hold nulls. Only a complete snapshot is scored or stored on a session. */
 export function isCompleteSnapshot(snapshot) {
-    return REQUIRED_FIELDS.every((field) => Number.isFinite(snapshot[field]));
+    return REQUIRED_SNAPSHOT_FIELDS.every((field) => Number.isFinite(snapshot[field]));
+}
+
+/**
+ * Returns the total sea's period and direction as `{ swellPeriodS, swellDirDeg }`. An estimated
+ * swell is the total sea, so it is comparable only with these. They are optional in a complete
+ * snapshot, and the swell's own value replaces a missing one.
+ */
+export function getTotalSeaAsSwell(snapshot) {
+    return {
+        swellPeriodS: snapshot.wavePeriodS ?? snapshot.swellPeriodS,
+        swellDirDeg: snapshot.waveDirDeg ?? snapshot.swellDirDeg,
+    };
 }
 
 /** Formats the key values of a complete snapshot: '1.7 m · 14 s · 6 km/h offshore'. */

@@ -1,4 +1,5 @@
 import minBy from 'lodash/minBy.js';
+import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
 import { computeAngleDifference, computeRotation, normalizeBearing } from './angles.js';
 
@@ -11,11 +12,8 @@ export function computeMedian(values) {
 
 /** Returns the median of a non-empty array of bearings: 350° and 10° give 0°. */
 export function computeCircularMedian(bearingsDeg) {
-    // The circle is cut opposite the centre of the data. Rounding bounds the candidates at 37.
-    const candidatesDeg = new Set(
-        bearingsDeg.map((bearingDeg) => Math.round(bearingDeg / 10) * 10),
-    );
-    const centerDeg = minBy([...candidatesDeg], (candidateDeg) =>
+    // The circle is cut opposite the centre of the data, which a 10° grid locates well enough.
+    const centerDeg = minBy(range(0, 360, 10), (candidateDeg) =>
         sumBy(bearingsDeg, (bearingDeg) => computeAngleDifference(candidateDeg, bearingDeg)),
     );
     const rotationsDeg = bearingsDeg.map((bearingDeg) => computeRotation(centerDeg, bearingDeg));
