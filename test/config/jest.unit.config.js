@@ -1,3 +1,6 @@
+// The device's zone differs from the fixtures', so that code which reads it fails on any machine.
+process.env.TZ = 'America/Los_Angeles';
+
 /** Tests of code that runs in plain Node, as native ES modules. */
 export default {
     rootDir: '../..',
