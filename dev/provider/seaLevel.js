@@ -1,4 +1,4 @@
-import { computeMedian, HOUR_MS } from '@swellback/domain';
+import { HOUR_MS } from '@swellback/domain';
 import { predictHourlyHeights, roundHeight } from '../../functions/forecast/tides/harmonics.js';
 import { isUsableStation } from '../../functions/forecast/tides/stations.js';
 
@@ -9,7 +9,7 @@ function computeTotalAmplitude(station) {
     return Math.hypot(...station.harmonic_constituents.map(({ amplitude }) => amplitude));
 }
 
-/** A station whose tide is much smaller than its neighbours' is probably in a lagoon. */
+/** A station whose tide is much smaller than a neighbour's is probably in a lagoon. */
 async function findOpenCoastStation({ lat, lon }) {
     const { near } = await import('@neaps/tide-database');
     const stations = near({
@@ -18,8 +18,7 @@ async function findOpenCoastStation({ lat, lon }) {
         maxResults: CANDIDATE_COUNT,
         filter: (station) => station.type === 'reference' && isUsableStation(station),
     }).map(([station]) => station);
-    const minAmplitudeM =
-        MIN_RELATIVE_AMPLITUDE * computeMedian(stations.map(computeTotalAmplitude));
+    const minAmplitudeM = MIN_RELATIVE_AMPLITUDE * Math.max(...stations.map(computeTotalAmplitude));
     return stations.find((station) => computeTotalAmplitude(station) >= minAmplitudeM);
 }
 

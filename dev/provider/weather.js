@@ -50,12 +50,12 @@ function computeStormSwell(stormIndex, weatherHour, prevailingDeg) {
     const progress = ageHours / (ageHours < 0 ? SWELL_RISE_HOURS : SWELL_DECAY_HOURS);
     const strength = sampleUniform(`strength/${stormIndex}`, 0, 1);
     return {
-        heightM: (1 + 1.5 * strength ** 2) * Math.exp(-(progress ** 2)),
+        heightM: (1.2 + 1.2 * strength ** 3) * Math.exp(-(progress ** 2)),
         periodS:
-            sampleUniform(`period/${stormIndex}`, 8.5, 10.5) +
+            sampleUniform(`period/${stormIndex}`, 9, 10.4) +
             2 * strength -
             1.5 * Math.tanh(progress),
-        bearingDeg: prevailingDeg + sampleUniform(`bearing/${stormIndex}`, -16, 16),
+        bearingDeg: prevailingDeg + sampleUniform(`bearing/${stormIndex}`, -13, 13),
     };
 }
 
@@ -75,11 +75,11 @@ function computeSwell(cell, timeMs) {
     return { ...swell, heightM: swell.heightM * (1 + 0.15 * winterWeight) };
 }
 
-/** Most weather systems bring light wind, and a few bring a strong onshore one. */
+/** Most weather systems bring light wind, and a few bring a strong one. */
 function computeSystemWind(systemIndex, weight, seawardDeg) {
     return {
-        magnitude: weight * (0.4 + 9 * sampleUniform(`wind/${systemIndex}`, 0, 1) ** 5),
-        bearingDeg: seawardDeg + sampleUniform(`wind-bearing/${systemIndex}`, -120, 120),
+        magnitude: weight * (0.5 + 7 * sampleUniform(`wind/${systemIndex}`, 0, 1) ** 8),
+        bearingDeg: seawardDeg + sampleUniform(`wind-bearing/${systemIndex}`, -150, 150),
     };
 }
 

@@ -7,7 +7,7 @@ export function createFirestoreCache(firestore) {
             return document.exists ? JSON.parse(document.get('json')) : null;
         },
         async set(key, value) {
-            // One string field costs one index entry; an array would cost one for each element.
+            // One string holds any JSON value, and spares the SDK thousands of typed fields.
             await collection.doc(key).set({ json: JSON.stringify(value) });
         },
     };
