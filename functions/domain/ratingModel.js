@@ -50,8 +50,9 @@ function computeFeatures(snapshot, { facingDeg, usesTotalSea }) {
 }
 
 function computeCovariance(firstFeatures, secondFeatures) {
+    const { length } = firstFeatures;
     let squaredDistance = 0;
-    for (let index = 0; index < firstFeatures.length; index += 1) {
+    for (let index = 0; index < length; index += 1) {
         const difference = firstFeatures[index] - secondFeatures[index];
         squaredDistance += difference * difference;
     }
@@ -69,8 +70,9 @@ function computeCholeskyFactor(featureRows) {
 
 /** Sums over the indexes of `first`; `second` may be longer. */
 function computeDotProduct(first, second) {
+    const { length } = first;
     let sum = 0;
-    for (let index = 0; index < first.length; index += 1) {
+    for (let index = 0; index < length; index += 1) {
         sum += first[index] * second[index];
     }
     return sum;
