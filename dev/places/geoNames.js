@@ -59,12 +59,19 @@ export function describeRegion({ countryCode, admin1Code, admin2Code }) {
     };
 }
 
-/** Most alternate names are transliterations. Compounds, such as 'Soorts-Hossegor', are kept. */
-function selectNames(name, alternateNames) {
-    return [
-        name,
-        ...alternateNames.filter((alternateName) => alternateName.startsWith(`${name}-`)),
-    ];
+/**
+ * Most alternate names are transliterations. Compounds such as 'Soorts-Hossegor' are kept, and so
+ * are the English names of towns that GeoNames lists in Irish ('Tramore' for 'Trá Mhór').
+ */
+function selectNames(cells) {
+    const name = cells[DUMP_COLUMNS.name];
+    const isInIreland = cells[DUMP_COLUMNS.country] === 'IE';
+    const aliases = cells[DUMP_COLUMNS.alternateNames]
+        .split(',')
+        .filter(
+            (alias) => alias.startsWith(`${name}-`) || (isInIreland && /^[A-Z][a-z]+$/.test(alias)),
+        );
+    return [name, ...aliases];
 }
 
 /**
@@ -82,7 +89,7 @@ export function loadTowns() {
         population: 0,
     }));
     const olderTowns = tsvParseRows(readFileSync(CITIES_500_URL, 'utf8'), (cells) => ({
-        names: selectNames(cells[DUMP_COLUMNS.name], cells[DUMP_COLUMNS.alternateNames].split(',')),
+        names: selectNames(cells),
         lat: Number(cells[DUMP_COLUMNS.lat]),
         lon: Number(cells[DUMP_COLUMNS.lon]),
         countryCode: cells[DUMP_COLUMNS.country],

@@ -1,6 +1,7 @@
 import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
 import orderBy from 'lodash/orderBy.js';
+import times from 'lodash/times.js';
 import uniq from 'lodash/uniq.js';
 import MiniSearch from 'minisearch';
 import { readPlaces } from './placeData.js';
@@ -8,18 +9,13 @@ import { computeRelevance } from './ranking.js';
 import { getIndexTerms, getSearchTerms } from './searchTerms.js';
 
 const MAX_RESULT_COUNT = 8;
-const MIN_FUZZY_TERM_LENGTH = 4;
+const MIN_TYPO_TERM_LENGTH = 3;
 
 const loadSearchIndex = once(async () => {
     const places = await readPlaces();
     const searchIndex = new MiniSearch({
         fields: ['names', 'region'],
         tokenize: memoize(getIndexTerms),
-        searchOptions: {
-            tokenize: getSearchTerms,
-            combineWith: 'AND',
-            prefix: (term, index, terms) => term.length > 1 || index === terms.length - 1,
-        },
     });
     searchIndex.addAll(
         places.map((place, id) => ({
@@ -31,21 +27,31 @@ const loadSearchIndex = once(async () => {
     return { places, searchIndex };
 });
 
+/** Swapped neighbours are one typo but two Levenshtein edits, so each swap is its own query. */
+function buildTypoQuery(term) {
+    if (term.length < MIN_TYPO_TERM_LENGTH) {
+        return term;
+    }
+    const swappedTerms = times(
+        term.length - 1,
+        (index) => term.slice(0, index) + term[index + 1] + term[index] + term.slice(index + 2),
+    );
+    return { combineWith: 'OR', queries: [{ queries: [term], fuzzy: 1 }, ...swappedTerms] };
+}
+
 function findMatches(searchIndex, queryTerms) {
-    const searchWithin = (editDistance) =>
-        searchIndex.search(queryTerms.join(' '), {
-            fuzzy: (term) => term.length >= MIN_FUZZY_TERM_LENGTH && editDistance,
-        });
-    const prefixMatches = searchWithin(0);
+    // A single letter is the prefix of thousands of terms, so it is one only while being typed.
+    const options = {
+        combineWith: 'AND',
+        prefix: (term) => term.length > 1 || term === queryTerms.at(-1),
+    };
+    const prefixMatches = searchIndex.search({ queries: queryTerms }, options);
     const hasExactMatch = prefixMatches.some(({ terms }) =>
         queryTerms.every((queryTerm) => terms.includes(queryTerm)),
     );
-    if (hasExactMatch) {
-        return prefixMatches;
-    }
-    const typoMatches = searchWithin(1);
-    // Two swapped letters are one typo but two Levenshtein edits.
-    return typoMatches.length > 0 ? typoMatches : searchWithin(2);
+    return hasExactMatch
+        ? prefixMatches
+        : searchIndex.search({ queries: queryTerms.map(buildTypoQuery) }, options);
 }
 
 /** Returns up to 8 `{ name, region, lat, lon }`, best first. The first call builds the index. */
