@@ -39,9 +39,9 @@ const CALLABLES = {
 };
 
 /**
- * Returns every Cloud Function by name. `createServices()` returns
- * `{ firestore, auth, clock, forecastService, searchPlaces, pushService, billingService }`. It runs
- * on the first invocation, because `secrets` have no values while a deployment loads the module.
+ * Returns every Cloud Function by name. `createServices()` returns `{ firestore, auth, clock,
+ * logger, forecastService, searchPlaces, pushService, billingService }`. It runs on the first
+ * invocation, because `secrets` have no values while a deployment loads the module.
  */
 export function createFunctions({ createServices, secrets = [] }) {
     const getServices = once(createServices);

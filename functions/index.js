@@ -1,6 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import { defineSecret } from 'firebase-functions/params';
 import { createFunctions } from './createFunctions.js';
 import { deferredBillingService, deferredPushService } from './deferredServices.js';
@@ -16,6 +17,7 @@ function createServices() {
     return {
         firestore,
         clock,
+        logger,
         auth: getAuth(app),
         forecastService: createForecastService({
             fetch,

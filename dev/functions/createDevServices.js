@@ -1,3 +1,4 @@
+import * as logger from 'firebase-functions/logger';
 import { createFirestoreCache, createForecastService } from '../../functions/forecast/index.js';
 import { searchPlaces } from '../../functions/places/index.js';
 import { getEmulatorAuth, getEmulatorFirestore } from './emulatorApp.js';
@@ -10,6 +11,7 @@ export function createDevServices({ clock, fetch }) {
     return {
         firestore,
         clock,
+        logger,
         searchPlaces,
         auth: getEmulatorAuth(),
         forecastService: createForecastService({ fetch, clock, cache }),

@@ -32,7 +32,8 @@ export function createFakeBillingService(firestore, clock) {
             }
             // The functions may use a stopped clock, while the security rules use the system's.
             const latestNowMs = Math.max(clock.getNowMs(), Date.now());
-            return { expiresAt: formatIsoTime(latestNowMs + SUBSCRIPTION_PERIOD_MS) };
+            const dayStartMs = Math.floor(latestNowMs / DAY_MS) * DAY_MS;
+            return { expiresAt: formatIsoTime(dayStartMs + SUBSCRIPTION_PERIOD_MS) };
         },
     };
 }

@@ -8,7 +8,6 @@ import {
     hasPremium,
     scoreForecastHours,
 } from '@swellback/domain';
-import * as logger from 'firebase-functions/logger';
 import { parseDocuments } from '../database.js';
 import { claimAlertDays, DELIVERY_STATES, recordDelivery } from './alertEvents.js';
 import {
@@ -45,7 +44,7 @@ async function loadAlertDays(firestore, { user, spot, rule, loadForecast, nowMs 
 }
 
 /** Returns the delivery state. */
-async function sendPush(pushService, { uid, pushToken }, payload) {
+async function sendPush({ pushService, logger }, { uid, pushToken }, payload) {
     if (pushToken === null) {
         return DELIVERY_STATES.noToken;
     }
@@ -57,11 +56,12 @@ async function sendPush(pushService, { uid, pushToken }, payload) {
     }
 }
 
-async function announceAlertDays({ firestore, pushService }, { spot, alertDays, nowMs }) {
+async function announceAlertDays(services, { spot, alertDays, nowMs }) {
+    const { firestore } = services;
     const { user, claimedDays } = await claimAlertDays(firestore, { spot, alertDays, nowMs });
     if (claimedDays.length > 0) {
         const payload = buildPushPayload({ user, spot, alertDays: claimedDays, nowMs });
-        const deliveryState = await sendPush(pushService, user, payload);
+        const deliveryState = await sendPush(services, user, payload);
         await recordDelivery(firestore, { spot, claimedDays, deliveryState, nowMs });
     }
 }

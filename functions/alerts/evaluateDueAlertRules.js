@@ -1,4 +1,3 @@
-import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
 import { getUserReference } from '../account/accountTransaction.js';
 import { parseDocument, parseDocuments } from '../database.js';
@@ -10,7 +9,7 @@ export const RULE_PAGE_SIZE = 200;
 export const MAX_CONCURRENT_EVALUATIONS = 20;
 
 async function evaluateDueRule(services, rule) {
-    const { firestore, clock, forecastService } = services;
+    const { firestore, clock, forecastService, logger } = services;
     try {
         const snapshots = await firestore.getAll(
             getUserReference(firestore, rule.uid),

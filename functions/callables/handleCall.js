@@ -12,11 +12,6 @@ const ERROR_CODES_BY_REASON = {
     [ERROR_REASONS.unauthenticated]: 'unauthenticated',
 };
 
-function convertToHttpsError({ reason, message }) {
-    const code = ERROR_CODES_BY_REASON[reason] ?? 'failed-precondition';
-    return new HttpsError(code, message, { reason });
-}
-
 /**
  * Checks sign-in, arguments, account and quota, then runs `handler(services, caller, values)`.
  * `caller` is the user document, or only `{ uid }` when `requiresAccount` is false.
@@ -31,6 +26,14 @@ export async function handleCall(services, { name, handler, requiresAccount = tr
         const caller = requiresAccount ? await consumeQuota(services, uid, name) : { uid };
         return (await handler(services, caller, values)) ?? {};
     } catch (error) {
-        throw error instanceof AppError ? convertToHttpsError(error) : error;
+        if (!(error instanceof AppError)) {
+            throw error;
+        }
+        const code = ERROR_CODES_BY_REASON[error.reason] ?? 'failed-precondition';
+        if (code === 'unavailable') {
+            // The framework logs no HttpsError, and an operator needs the cause of an outage.
+            services.logger.error(`${name} failed with reason ${error.reason}`, error);
+        }
+        throw new HttpsError(code, error.message, { reason: error.reason });
     }
 }

@@ -1,4 +1,3 @@
-import * as logger from 'firebase-functions/logger';
 import { getRuleReference } from '../alerts/alertRules.js';
 import { evaluateAlertRule } from '../alerts/evaluateAlertRule.js';
 import { parseDocument } from '../database.js';
@@ -12,7 +11,10 @@ async function evaluateAfterRefresh(services, { user, spot, forecast }) {
         }
     } catch (error) {
         // The caller still gets the forecast, and the rule keeps its scheduled evaluation.
-        logger.error(`Alert evaluation after a refresh failed for spotId ${spot.id}`, error);
+        services.logger.error(
+            `Alert evaluation after a refresh failed for spotId ${spot.id}`,
+            error,
+        );
     }
 }
 
