@@ -1,4 +1,4 @@
-/** The failures that the fake provider simulates. The app bundles this file, so it has no imports. */
+/** The failures that the fake provider simulates. The app bundles this file: import nothing. */
 export const PROVIDER_FAULTS = [
     'timeout',
     'rate-limit',

@@ -2,6 +2,8 @@ import { DAY_MS } from '@swellback/domain';
 import { listHoursMs } from '../../functions/forecast/hours.js';
 import { MODELS, VARIABLE_UNITS } from './catalog.js';
 
+const HOUR_PATTERN = /^\d{4}-\d{2}-\d{2}T\d{2}:00$/;
+
 /** A request that the provider answers with HTTP 400. */
 export class QueryError extends Error {}
 
@@ -41,7 +43,9 @@ function parseHours(parameters, endpoint, nowMs) {
         "Parameter 'forecast_days' is mutually exclusive with 'start_hour' and 'end_hour'",
     );
     const [startMs, endMs] = ['start_hour', 'end_hour'].map((name) => {
-        const timeMs = Date.parse(`${getRequiredParameter(parameters, name)}:00Z`);
+        const text = getRequiredParameter(parameters, name);
+        assertQuery(HOUR_PATTERN.test(text), `Parameter '${name}' must be YYYY-MM-DDTHH:00`);
+        const timeMs = Date.parse(`${text}Z`);
         const dayOffset = Math.floor(timeMs / DAY_MS) - Math.floor(nowMs / DAY_MS);
         assertQuery(
             dayOffset >= -endpoint.pastDayCount && dayOffset <= endpoint.futureDayCount,

@@ -13,7 +13,11 @@ const MIN_PHASE_SEPARATION_DEG = 0.9 * 360;
 /** Returns the constituents that `durationMs` can separate from each other and from the mean. */
 function selectResolvableDefinitions(durationMs) {
     const minSpeedDifference = MIN_PHASE_SEPARATION_DEG / (durationMs / HOUR_MS);
-    const definitions = CONSTITUENT_NAMES.map((name) => constituentDefinitions[name]);
+    // The predictor's own spelling ('Sa') differs from the stations' ('SA'); it accepts both.
+    const definitions = CONSTITUENT_NAMES.map((name) => ({
+        ...constituentDefinitions[name],
+        name,
+    }));
     return definitions.filter(({ speed }, index) => {
         const otherSpeeds = [0, ...definitions.slice(0, index).map((other) => other.speed)];
         return otherSpeeds.every(
