@@ -30,7 +30,7 @@ const IMPORT_ZONES = [
 const HERMES_MESSAGE = 'Hermes does not implement this.';
 
 export default defineConfig([
-    globalIgnores(['build/', '**/.expo/']),
+    globalIgnores(['**/build/', 'dev/public/', '**/.expo/']),
     expoConfig,
     {
         rules: {
@@ -80,7 +80,7 @@ export default defineConfig([
         },
     },
     {
-        files: ['*.config.js', 'functions/**', 'dev/**', 'test/**'],
+        files: ['*.config.{js,cjs}', 'functions/**', 'dev/**', 'test/**'],
         languageOptions: { globals: globals.node },
     },
     {

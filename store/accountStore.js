@@ -1,9 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
 /** The state that screens read. Documents include the effect of writes that have not synced. */
-export function createAccountStore(nowMs) {
+export function createAccountStore({ nowMs, locale }) {
     return createStore(() => ({
         nowMs,
+        /** The device's `{ regionCode, timezone, uses24HourClock }`. */
+        locale,
         user: null,
         /** Oldest first. */
         spots: [],
@@ -20,8 +22,8 @@ export function createAccountStore(nowMs) {
         pendingWrites: [],
         refusedWrites: [],
         forecastsBySpotId: {},
-        /** 'loading' or 'failed'; a spot whose last request succeeded has no entry. */
-        forecastStatusBySpotId: {},
+        /** Whether the spot's last completed forecast request failed. */
+        hasForecastFailedBySpotId: {},
         ratingModelsBySpotId: {},
         /** 'granted', 'denied' or 'undetermined'. */
         notificationPermission: 'undetermined',

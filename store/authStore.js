@@ -30,12 +30,19 @@ export function createAuthStore(services) {
             await account?.eraseDeviceData();
         }
 
+        /** A deletion from this device ends in deleteAccount, once the auth user is gone too. */
+        function handleProfileDeleted() {
+            if (!getState().isDeletingAccount) {
+                eraseAccount().catch(logBackgroundError);
+            }
+        }
+
         async function activateAccount(uid, profile) {
             const account = await openAccount({
                 uid,
                 services,
                 profile,
-                onAccountDeleted: eraseAccount,
+                onAccountDeleted: handleProfileDeleted,
             });
             setState({ account });
             stopWatchingAuth = auth.onUidChange((authUid) => authUid !== uid && closeAccount());
@@ -43,6 +50,7 @@ export function createAuthStore(services) {
 
         return {
             isRestoring: true,
+            isDeletingAccount: false,
             account: null,
 
             async restoreAccount() {
@@ -88,8 +96,13 @@ export function createAuthStore(services) {
             },
 
             async deleteAccount() {
-                await callables.deleteAccount();
-                await eraseAccount();
+                setState({ isDeletingAccount: true });
+                try {
+                    await callables.deleteAccount();
+                    await eraseAccount();
+                } finally {
+                    setState({ isDeletingAccount: false });
+                }
             },
         };
     });

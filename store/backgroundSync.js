@@ -40,9 +40,7 @@ export function startBackgroundSync(context, { actions, onAccountDeleted }) {
 
     function handleForeground() {
         store.setState({ nowMs: services.clock.getNowMs() });
-        if (!connection.isOnline()) {
-            connection.resetConnection();
-        }
+        connection.retryConnection();
         resumeServerWork();
         syncDeviceSettings();
     }
@@ -51,7 +49,7 @@ export function startBackgroundSync(context, { actions, onAccountDeleted }) {
         if (!isConnected) {
             connection.reportNoNetwork();
         } else if (store.getState().connectionStatus === 'offline') {
-            connection.resetConnection();
+            connection.retryConnection();
         }
     }
 

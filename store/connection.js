@@ -31,7 +31,7 @@ export function createConnection({ store, database, signal }) {
     setStatus('connecting');
 
     return {
-        resetConnection,
+        retryConnection: () => getStatus() !== 'online' && resetConnection(),
         isOnline: () => getStatus() === 'online' && !signal.aborted,
         reportResponse: () => setStatus('online'),
         reportNoNetwork: () => setStatus('offline'),

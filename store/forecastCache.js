@@ -14,9 +14,9 @@ export function createForecastCache({ store, services, accountStorage, documentV
         return spot !== null && getLocationKey(spot) === locationKey;
     }
 
-    function setStatus(spotId, status) {
-        store.setState(({ forecastStatusBySpotId }) => ({
-            forecastStatusBySpotId: { ...forecastStatusBySpotId, [spotId]: status },
+    function setHasFailed(spotId, hasFailed) {
+        store.setState(({ hasForecastFailedBySpotId }) => ({
+            hasForecastFailedBySpotId: { ...hasForecastFailedBySpotId, [spotId]: hasFailed },
         }));
     }
 
@@ -30,21 +30,20 @@ export function createForecastCache({ store, services, accountStorage, documentV
     }
 
     async function fetchForecast(spotId, locationKey) {
-        setStatus(spotId, 'loading');
         try {
             const forecast = { ...(await services.callables.getForecast({ spotId })), locationKey };
             if (isCurrentLocation(forecast) && !signal.aborted) {
                 storeForecast(forecast);
-                setStatus(spotId, undefined);
+                setHasFailed(spotId, false);
             }
         } catch (error) {
             logBackgroundError(error);
-            setStatus(spotId, 'failed');
+            setHasFailed(spotId, true);
         }
         requestsByLocationKey.delete(locationKey);
     }
 
-    /** Never rejects: a failure keeps the cached forecast and sets the spot's status. */
+    /** Never rejects: a failure keeps the cached forecast and is recorded in the store. */
     function refreshForecast(spot) {
         const locationKey = getLocationKey(spot);
         if (!requestsByLocationKey.has(locationKey)) {
@@ -54,13 +53,13 @@ export function createForecastCache({ store, services, accountStorage, documentV
     }
 
     function needsRefresh(spot) {
-        const { forecastsBySpotId, forecastStatusBySpotId } = store.getState();
+        const { forecastsBySpotId, hasForecastFailedBySpotId } = store.getState();
         const forecast = forecastsBySpotId[spot.id];
         const nowMs = services.clock.getNowMs();
         const getDate = (instant) => getLocalDateTime(instant, spot.timezone).date;
         return (
             !forecast ||
-            forecastStatusBySpotId[spot.id] === 'failed' ||
+            hasForecastFailedBySpotId[spot.id] ||
             !isForecastFresh(forecast, nowMs) ||
             getDate(forecast.hours[0].time) < getDate(nowMs)
         );

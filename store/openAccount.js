@@ -8,6 +8,7 @@ import { createConnection } from './connection.js';
 import { createDocumentCache } from './documentCache.js';
 import { createDocumentView } from './documentView.js';
 import { createForecastCache } from './forecastCache.js';
+import { createImportActions } from './importActions.js';
 import { createPlanActions } from './planActions.js';
 import { createSessionActions } from './sessionActions.js';
 import { createSpotActions } from './spotActions.js';
@@ -20,7 +21,10 @@ async function loadContext({ uid, services, signal }) {
     const { valuesByKind, corruptKeys } = await accountStorage.loadAll();
     const documentCache = createDocumentCache({ accountStorage, valuesByKind, corruptKeys });
 
-    const store = createAccountStore(services.clock.getNowMs());
+    const store = createAccountStore({
+        nowMs: services.clock.getNowMs(),
+        locale: services.system.getLocale(),
+    });
     store.setState({
         hasSynced: documentCache.getSyncState().hasSynced,
         pendingWrites: sortBy(valuesByKind.pendingWrite, 'sequenceNumber'),
@@ -64,13 +68,14 @@ export async function openAccount({ uid, services, profile, onAccountDeleted }) 
 
     const actions = {
         ...createAlertActions(context),
+        ...createImportActions(context),
         ...createPlanActions(context),
         ...createSessionActions(context),
         ...createSpotActions(context),
         ...createUserActions(context),
         dismissRefusedWrite: context.writeQueue.dismissRefusedWrite,
         refreshForecast: context.forecastCache.refreshForecast,
-        resetConnection: context.connection.resetConnection,
+        retryConnection: context.connection.retryConnection,
     };
     startBackgroundSync(context, { actions, onAccountDeleted });
 

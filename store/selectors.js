@@ -2,6 +2,7 @@ import {
     addRatingPredictions,
     FREE_SPOT_LIMIT,
     hasPremium,
+    HOUR_MS,
     isSpotActive,
     scoreForecastHours,
 } from '@swellback/domain';
@@ -34,6 +35,29 @@ export function selectIsSpotLocked({ user, spots, nowMs }, spotId) {
     return spots.length > FREE_SPOT_LIMIT && !isSpotActive({ user, spotId, nowMs });
 }
 
+export function selectCanChooseActiveSpots(state) {
+    return (
+        !selectHasPremium(state) &&
+        state.spots.length > FREE_SPOT_LIMIT &&
+        !state.user.hasChosenActiveSpots
+    );
+}
+
+/** Returns the spot's cached forecast, or null when there is none or its last hour has passed. */
+export function selectForecast(state, spotId) {
+    const forecast = state.forecastsBySpotId[spotId];
+    const endMs = forecast ? Date.parse(forecast.hours.at(-1).time) + HOUR_MS : 0;
+    return endMs > state.nowMs ? forecast : null;
+}
+
+/** Returns why selectForecast gives null: 'offline', 'failed' or 'loading'. */
+export function selectMissingForecastCause(state, spotId) {
+    if (selectIsOffline(state)) {
+        return 'offline';
+    }
+    return state.hasForecastFailedBySpotId[spotId] ? 'failed' : 'loading';
+}
+
 // The store keeps the identity of a forecast and of a spot's sessions until their content
 // changes, so all screens share one computation.
 const getScoredHours = memoizeByIdentity((forecast, spot, sessions) =>
@@ -44,7 +68,7 @@ const getPredictedHours = memoizeByIdentity(addRatingPredictions);
 
 /** Returns the spot's scored hours, with predictions once its model is fitted, or null. */
 export function selectScoredHours(state, spot) {
-    const forecast = state.forecastsBySpotId[spot.id];
+    const forecast = selectForecast(state, spot.id);
     if (!forecast) {
         return null;
     }

@@ -13,7 +13,9 @@ export function createUserActions({ uid, store, services, writeQueue }) {
         /** Quiet hours and push text follow the device's zone and clock format. */
         async syncLocale() {
             const { user } = store.getState();
-            const { timezone, uses24HourClock } = services.system.getLocale();
+            const locale = services.system.getLocale();
+            const { timezone, uses24HourClock } = locale;
+            store.setState({ locale });
             if (user.timezone !== timezone || user.uses24HourClock !== uses24HourClock) {
                 await updateUser({ timezone, uses24HourClock });
             }

@@ -3,22 +3,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import getPort from 'get-port';
 import mapValues from 'lodash/mapValues.js';
-import { DEV_PROJECT_ID } from '../project.js';
+import { DEFAULT_EMULATOR_PORTS, DEV_PROJECT_ID } from '../project.js';
 import { assertEmulatorPrerequisites } from './prerequisites.js';
 import { ROOT_DIRECTORY, runCommand, SetupError } from './processes.js';
 
 export const LOOPBACK_HOST = '127.0.0.1';
-
-export const DEFAULT_EMULATOR_PORTS = {
-    auth: 9099,
-    firestore: 8080,
-    firestoreWebsocket: 9150,
-    functions: 5001,
-    eventarc: 9299,
-    tasks: 9499,
-    hub: 4400,
-    logging: 4500,
-};
 
 const READY_MESSAGE = 'All emulators ready';
 
@@ -34,6 +23,7 @@ export async function findFreeEmulatorPorts() {
 export function getEmulatorEnvironment(ports) {
     return {
         GCLOUD_PROJECT: DEV_PROJECT_ID,
+        METADATA_SERVER_DETECTION: 'none',
         FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
         FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
         FUNCTIONS_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.functions}`,
@@ -73,7 +63,7 @@ function waitUntilReady(emulatorProcess) {
 }
 
 /**
- * Starts the emulators, awaits `runTask(emulatorProcess)`, then stops them.
+ * Starts the emulators, awaits `runTask()`, then stops them.
  * `environment` reaches the functions in dev/functions.
  */
 export async function runWithEmulators(options, runTask) {
@@ -84,6 +74,7 @@ export async function runWithEmulators(options, runTask) {
         emulatorNames = ['auth', 'firestore', 'functions'],
     } = options;
     assertEmulatorPrerequisites();
+    console.log('Starting the Firebase emulators…');
     const configPath = await writeEmulatorConfig({ host, ports });
     // The CLI finds running emulators through a file in TMPDIR; a private one isolates this run.
     const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'swellback-'));
@@ -107,7 +98,7 @@ export async function runWithEmulators(options, runTask) {
     );
     try {
         await waitUntilReady(emulatorProcess);
-        return await runTask(emulatorProcess);
+        return await runTask();
     } finally {
         emulatorProcess.kill('SIGINT');
         await emulatorProcess;

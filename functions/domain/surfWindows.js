@@ -1,8 +1,11 @@
 import maxBy from 'lodash/maxBy.js';
+import minBy from 'lodash/minBy.js';
 import orderBy from 'lodash/orderBy.js';
 import takeRightWhile from 'lodash/takeRightWhile.js';
 import takeWhile from 'lodash/takeWhile.js';
 import { MATCH_SCORE } from './matching.js';
+import { computeSquaredDistance, convertDistanceToSimilarity } from './similarity.js';
+import { isCompleteSnapshot } from './snapshots.js';
 import { HOUR_MS } from './time.js';
 
 /** A predicted rating below this is not worth a headline. */
@@ -31,9 +34,12 @@ const WINDOW_KINDS = [
     },
 ];
 
+function isUpcomingDaylightHour(hour, nowMs) {
+    return hour.isDaylight && hour.timeMs + HOUR_MS > nowMs;
+}
+
 function findWindowOfKind(scoredHours, nowMs, { kind, getValue, minPeakValue, getMinValue }) {
-    const isCandidate = (hour) =>
-        hour.isDaylight && hour.timeMs + HOUR_MS > nowMs && getValue(hour) !== null;
+    const isCandidate = (hour) => isUpcomingDaylightHour(hour, nowMs) && getValue(hour) !== null;
     const peakHour = maxBy(scoredHours.filter(isCandidate), getValue);
     if (!peakHour || getValue(peakHour) < minPeakValue) {
         return null;
@@ -68,4 +74,23 @@ export function selectBestWindow(surfWindows) {
 export function findBestWindow(scoredHours, nowMs) {
     const surfWindows = WINDOW_KINDS.map((entry) => findWindowOfKind(scoredHours, nowMs, entry));
     return selectBestWindow(surfWindows.filter(Boolean));
+}
+
+/**
+ * Returns `{ hour, similarity }` for the first upcoming daylight hour that matches
+ * `sessionSnapshot`, else for the closest one, or null when no such hour is left.
+ */
+export function findNextSimilarHour(sessionSnapshot, scoredHours, nowMs) {
+    const candidates = scoredHours
+        .filter((hour) => isUpcomingDaylightHour(hour, nowMs) && isCompleteSnapshot(hour.snapshot))
+        .map((hour) => {
+            const squaredDistance = computeSquaredDistance(hour.snapshot, sessionSnapshot);
+            return {
+                hour,
+                squaredDistance,
+                similarity: convertDistanceToSimilarity(squaredDistance),
+            };
+        });
+    const firstMatch = candidates.find(({ similarity }) => similarity >= MATCH_SCORE);
+    return firstMatch ?? minBy(candidates, 'squaredDistance') ?? null;
 }

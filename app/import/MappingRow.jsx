@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText.jsx';
+import { Tile } from '../../components/Card.jsx';
+import { ListRow } from '../../components/ListRow.jsx';
+import { OptionSheet } from '../../components/OptionSheet.jsx';
+import { MIN_TOUCH_SIZE } from '../../constants/theme.js';
+
+/** A row that shows the chosen one of `options` and opens a sheet to change it. */
+export const MappingRow = ({ title, detail, options, value, onChange }) => {
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const selectedOption = options.find((option) => option.value === value);
+    const valueText = selectedOption?.label ?? 'Choose';
+    return (
+        <>
+            <ListRow
+                Container={Tile}
+                label={`${title}: ${valueText}`}
+                title={title}
+                detail={detail}
+                trailing={
+                    <AppText
+                        variant="detailStrong"
+                        color={selectedOption ? 'accent' : 'warning'}
+                        align="right"
+                        numberOfLines={2}
+                        style={styles.value}
+                    >
+                        {valueText}
+                    </AppText>
+                }
+                onPress={() => setIsSheetOpen(true)}
+                style={styles.row}
+            />
+            {isSheetOpen && (
+                <OptionSheet
+                    title={title}
+                    options={options}
+                    selectedValue={value}
+                    onSelect={onChange}
+                    onClose={() => setIsSheetOpen(false)}
+                />
+            )}
+        </>
+    );
+};
+
+const styles = StyleSheet.create({
+    row: { minHeight: MIN_TOUCH_SIZE },
+    value: { maxWidth: '48%' },
+});

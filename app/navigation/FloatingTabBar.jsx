@@ -1,0 +1,75 @@
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText.jsx';
+import { Icon } from '../../components/Icon.jsx';
+import { Row } from '../../components/Layout.jsx';
+import { PressableScale } from '../../components/PressableScale.jsx';
+import { useBottomMargin } from '../../components/Screen.jsx';
+import { RADII, SPACING } from '../../constants/theme.js';
+import { useStyles } from '../../context/ThemeContext.jsx';
+
+const TAB_ICONS = {
+    Spots: 'location',
+    History: 'calendar',
+    Alerts: 'notifications',
+    Settings: 'settings',
+};
+
+export const FloatingTabBar = ({ state, navigation }) => {
+    const styles = useStyles(createStyles);
+    const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+
+    return (
+        <View
+            style={[styles.container, { paddingBottom: useBottomMargin() }]}
+            onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}
+        >
+            <Row role="tablist" style={styles.pill}>
+                {state.routes.map(({ key, name }, index) => {
+                    const isSelected = index === state.index;
+                    const color = isSelected ? 'accent' : 'textMuted';
+                    return (
+                        <PressableScale
+                            key={key}
+                            role="tab"
+                            label={name}
+                            aria-selected={isSelected}
+                            onPress={() => navigation.navigate(name)}
+                            style={styles.tab}
+                        >
+                            <Icon
+                                name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+                                size="large"
+                                color={color}
+                            />
+                            <AppText variant="captionStrong" color={color} numberOfLines={1}>
+                                {name}
+                            </AppText>
+                        </PressableScale>
+                    );
+                })}
+            </Row>
+        </View>
+    );
+};
+
+const createStyles = ({ colors, shadows }) =>
+    StyleSheet.create({
+        container: {
+            position: 'absolute',
+            left: SPACING.xl,
+            right: SPACING.xl,
+            bottom: 0,
+            pointerEvents: 'box-none',
+        },
+        pill: {
+            paddingHorizontal: SPACING.xs,
+            borderRadius: RADII.pill,
+            borderWidth: StyleSheet.hairlineWidth,
+            borderColor: colors.outline,
+            backgroundColor: colors.surface,
+            boxShadow: shadows.floating,
+        },
+        tab: { flex: 1, alignItems: 'center', gap: SPACING.xxs, paddingVertical: SPACING.s },
+    });

@@ -1,0 +1,91 @@
+import {
+    formatClockTime,
+    formatLocalDate,
+    getLocalDateTime,
+    isReadySession,
+} from '@swellback/domain';
+import { useState } from 'react';
+import { AppText } from '../../components/AppText.jsx';
+import { Button } from '../../components/Button.jsx';
+import { Card } from '../../components/Card.jsx';
+import { Dialog } from '../../components/Dialog.jsx';
+import { Column } from '../../components/Layout.jsx';
+import { Screen, ScreenScrollView } from '../../components/Screen.jsx';
+import { ScreenHeader } from '../../components/ScreenHeader.jsx';
+import { useAsyncAction } from '../../components/useAsyncAction.js';
+import {
+    use24HourClock,
+    useAccountActions,
+    useAccountState,
+} from '../../context/AccountContext.js';
+import { selectSession, selectSpot } from '../../store/selectors.js';
+import { joinDetails } from '../../utils/formatting.js';
+import { SyncBanner } from '../sync/SyncBanner.jsx';
+import { MissingSessionScreen } from './MissingSessionScreen.jsx';
+import { NextOccurrenceRow } from './NextOccurrenceRow.jsx';
+import { SessionConditionsCard } from './SessionConditionsCard.jsx';
+import { SessionSummaryCard } from './SessionSummaryCard.jsx';
+
+/** Route parameter: `sessionId`. */
+export const SessionDetailScreen = ({ navigation, route }) => {
+    const { sessionId } = route.params;
+    const { deleteSession } = useAccountActions();
+    const uses24HourClock = use24HourClock();
+    const session = useAccountState((state) => selectSession(state, sessionId));
+    const spot = useAccountState((state) => selectSpot(state, session?.spotId));
+    const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
+    const deletion = useAsyncAction(async () => {
+        await deleteSession(sessionId);
+        navigation.goBack();
+    });
+
+    if (!session) {
+        return <MissingSessionScreen sessionId={sessionId} />;
+    }
+    const { date, time } = getLocalDateTime(session.startAt, spot.timezone);
+    return (
+        <Screen>
+            <ScreenHeader
+                overline={joinDetails(
+                    formatLocalDate(date, 'EEE d MMM yyyy'),
+                    formatClockTime(time, uses24HourClock),
+                )}
+                title={spot.name}
+                onBack={navigation.goBack}
+                action={{
+                    icon: 'pencil',
+                    label: 'Edit session',
+                    onPress: () => navigation.navigate('SessionEditor', { sessionId }),
+                }}
+            />
+            <ScreenScrollView>
+                <SyncBanner />
+                <SessionSummaryCard session={session} />
+                <SessionConditionsCard session={session} spot={spot} />
+                {session.notes !== '' && (
+                    <Card title="Notes">
+                        <AppText selectable>{session.notes}</AppText>
+                    </Card>
+                )}
+                {isReadySession(session) && <NextOccurrenceRow session={session} spot={spot} />}
+                <Column fill />
+                <Button
+                    label="Delete session"
+                    variant="destructive"
+                    onPress={() => setIsDeleteDialogOpen(true)}
+                />
+            </ScreenScrollView>
+            {isDeleteDialogOpen && (
+                <Dialog
+                    title="Delete this session?"
+                    message="It leaves your history and stops counting towards matches. This can’t be undone."
+                    confirmLabel="Delete"
+                    isDestructive
+                    errorMessage={deletion.errorMessage}
+                    onConfirm={deletion.runAction}
+                    onCancel={() => setIsDeleteDialogOpen(false)}
+                />
+            )}
+        </Screen>
+    );
+};

@@ -1,0 +1,65 @@
+import { DURATION_RANGE_MIN } from '@swellback/domain';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText.jsx';
+import { Card } from '../../components/Card.jsx';
+import { DateTimeField } from '../../components/DateTimeField.jsx';
+import { InlineMessage } from '../../components/InlineMessage.jsx';
+import { Row } from '../../components/Layout.jsx';
+import { StepSlider } from '../../components/StepSlider.jsx';
+import { SPACING } from '../../constants/theme.js';
+import { useAccountState } from '../../context/AccountContext.js';
+import { formatDuration } from '../../utils/formatting.js';
+
+const DURATION_STEP_MIN = 15;
+
+export const TimingCard = ({ input, errors, timezone, onChangeStart, onChangeDuration }) => {
+    const isDeviceZone = useAccountState((state) => state.locale.timezone === timezone);
+    const { date, startTime, durationMin } = input;
+    return (
+        <Card
+            title="When"
+            detail={isDeviceZone ? null : 'Local time at the spot'}
+            style={styles.card}
+        >
+            <Row gap="s" align="flex-start">
+                <DateTimeField
+                    label="Date"
+                    mode="date"
+                    value={date}
+                    error={errors.date}
+                    onChange={(newDate) => onChangeStart({ date: newDate, startTime })}
+                    style={styles.dateField}
+                />
+                <DateTimeField
+                    label="Start"
+                    mode="time"
+                    value={startTime}
+                    error={errors.startTime}
+                    onChange={(newTime) => onChangeStart({ date, startTime: newTime })}
+                />
+            </Row>
+            <View>
+                <Row justify="space-between">
+                    <AppText color="textMuted">In the water</AppText>
+                    <AppText variant="bodyStrong" isTabular>
+                        {formatDuration(durationMin)}
+                    </AppText>
+                </Row>
+                <StepSlider
+                    label="Duration"
+                    value={durationMin}
+                    valueText={formatDuration(durationMin)}
+                    range={DURATION_RANGE_MIN}
+                    step={DURATION_STEP_MIN}
+                    onChange={onChangeDuration}
+                />
+                <InlineMessage tone="error" message={errors.durationMin} />
+            </View>
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({
+    card: { paddingBottom: SPACING.s },
+    dateField: { flex: 1.7 },
+});

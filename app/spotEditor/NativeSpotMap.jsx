@@ -1,0 +1,77 @@
+import Constants from 'expo-constants';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
+import { useTheme } from '../../context/ThemeContext.jsx';
+import { logBackgroundError } from '../../utils/logging.js';
+import { PinOverlay } from './PinOverlay.jsx';
+
+const convertToCoordinate = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
+
+function convertToMapRegion(region) {
+    return {
+        ...convertToCoordinate(region),
+        latitudeDelta: region.spanDeg / 2,
+        longitudeDelta: region.spanDeg,
+    };
+}
+
+/** Moves to `region` when it changes, and draws `children` over `pin` while the map is at rest. */
+export const NativeSpotMap = ({ region, pin, onPressPoint, children }) => {
+    const { colors, isDark } = useTheme();
+    const mapRef = useRef(null);
+    const [isMapReady, setIsMapReady] = useState(false);
+    const [pinPosition, setPinPosition] = useState(null);
+
+    const updatePinPosition = useCallback(() => {
+        if (pin && isMapReady) {
+            mapRef.current
+                .pointForCoordinate(convertToCoordinate(pin))
+                .then(setPinPosition, logBackgroundError);
+        }
+    }, [pin, isMapReady]);
+
+    useEffect(updatePinPosition, [updatePinPosition]);
+
+    useEffect(() => {
+        if (isMapReady) {
+            mapRef.current.animateToRegion(convertToMapRegion(region));
+        }
+    }, [region, isMapReady]);
+
+    const handlePress = ({ nativeEvent: { coordinate } }) =>
+        onPressPoint({ lat: coordinate.latitude, lon: coordinate.longitude });
+
+    return (
+        <>
+            <MapView
+                ref={mapRef}
+                testID="spot-map"
+                // Android always uses Google Maps; iOS falls back to Apple's without a key.
+                provider={Constants.expoConfig.extra.hasIosMapsKey ? PROVIDER_GOOGLE : undefined}
+                initialRegion={convertToMapRegion(region)}
+                userInterfaceStyle={isDark ? 'dark' : 'light'}
+                // The dial's bearings assume that north is up.
+                rotateEnabled={false}
+                pitchEnabled={false}
+                toolbarEnabled={false}
+                onMapReady={() => setIsMapReady(true)}
+                onPress={handlePress}
+                onPoiClick={handlePress}
+                onLayout={updatePinPosition}
+                onRegionChange={() => setPinPosition(null)}
+                onRegionChangeComplete={updatePinPosition}
+                style={StyleSheet.absoluteFill}
+            >
+                {pin && (
+                    <Marker
+                        coordinate={convertToCoordinate(pin)}
+                        pinColor={colors.accent}
+                        opacity={pinPosition ? 0 : 1}
+                    />
+                )}
+            </MapView>
+            {pinPosition && <PinOverlay position={pinPosition}>{children}</PinOverlay>}
+        </>
+    );
+};

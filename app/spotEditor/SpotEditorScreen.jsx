@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Dialog } from '../../components/Dialog.jsx';
+import { useAccountState } from '../../context/AccountContext.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { useStyles } from '../../context/ThemeContext.jsx';
+import { selectSpot } from '../../store/selectors.js';
+import { triggerSelectionHaptic } from '../../utils/haptics.js';
+import { DeleteSpotDialog } from './DeleteSpotDialog.jsx';
+import { FacingDial } from './FacingDial.jsx';
+import { getSpotRegion, getSurroundingRegion } from './mapRegions.js';
+import { MapToolbar } from './MapToolbar.jsx';
+import { SpotFormPanel } from './SpotFormPanel.jsx';
+import { useMapRegion } from './useMapRegion.js';
+import { useSpotForm } from './useSpotForm.js';
+
+const TOOLBAR_HEIGHT = 64;
+const SHORT_SCREEN_HEIGHT = 700;
+
+/** Route parameters: `spotId` to edit a spot; optionally `newSpotId` and `suggestedName` to add one. */
+export const SpotEditorScreen = ({ navigation, route }) => {
+    const { spotId, newSpotId, suggestedName } = route.params ?? {};
+    const styles = useStyles(createStyles);
+    const { SpotMap } = useServices();
+    const minMapHeight = useSafeAreaInsets().top + TOOLBAR_HEIGHT;
+    const dialRadius = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 58 : 92;
+    // Edits are compared with the spot as it was when the screen opened.
+    const [spot] = useState(useAccountState((state) => selectSpot(state, spotId)));
+    const form = useSpotForm({ spot, newSpotId, suggestedName });
+    const [region, setRegion] = useMapRegion(spot);
+    const [isSearching, setIsSearching] = useState(false);
+    const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
+    const [lastPlaceName, setLastPlaceName] = useState('');
+
+    const endSearch = () => {
+        Keyboard.dismiss();
+        setIsSearching(false);
+    };
+
+    const dropPin = ({ lat, lon }) => {
+        endSearch();
+        triggerSelectionHaptic();
+        form.saving.clearError();
+        form.updateInput({ pin: { lat, lon } });
+    };
+
+    const selectPlace = (place) => {
+        dropPin(place);
+        setRegion(getSpotRegion(place));
+        setLastPlaceName(place.name);
+        if (['', lastPlaceName].includes(form.input.name)) {
+            form.updateInput({ name: place.name });
+        }
+    };
+
+    const handleDeleted = () => {
+        setIsDeleteDialogOpen(false);
+        form.allowExit();
+        navigation.popToTop();
+    };
+
+    return (
+        <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+            <View style={[styles.map, { minHeight: minMapHeight }]}>
+                <SpotMap region={region} pin={form.input.pin} onPressPoint={dropPin}>
+                    <FacingDial
+                        facingDeg={form.input.facingDeg}
+                        radius={dialRadius}
+                        onChange={(facingDeg) => form.updateInput({ facingDeg })}
+                    />
+                </SpotMap>
+                <MapToolbar
+                    isSearching={isSearching}
+                    onBack={isSearching ? endSearch : navigation.goBack}
+                    onStartSearch={() => setIsSearching(true)}
+                    onSelectPlace={selectPlace}
+                    onLocate={(point) => setRegion(getSurroundingRegion(point))}
+                />
+            </View>
+            {!isSearching && (
+                <SpotFormPanel form={form} onDelete={spot && (() => setIsDeleteDialogOpen(true))} />
+            )}
+            {form.isMoveWarningOpen && (
+                <Dialog
+                    title="Move this spot?"
+                    message="The pin has moved more than 2 km. Past sessions keep the conditions they have; those won’t be fetched again."
+                    confirmLabel="Move spot"
+                    onConfirm={form.saving.runAction}
+                    onCancel={form.closeMoveWarning}
+                />
+            )}
+            {isDeleteDialogOpen && (
+                <DeleteSpotDialog
+                    spot={spot}
+                    onDeleted={handleDeleted}
+                    onCancel={() => setIsDeleteDialogOpen(false)}
+                />
+            )}
+            {form.discardDialog}
+        </KeyboardAvoidingView>
+    );
+};
+
+const createStyles = ({ colors }) =>
+    StyleSheet.create({
+        // The map stops above the panel, which keeps the map provider's logo uncovered.
+        screen: { flex: 1, backgroundColor: colors.mapSea },
+        map: { flex: 1, overflow: 'hidden' },
+    });

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+    canAddSpot,
+    ERROR_REASONS,
+    isMajorMove,
+    spotDetailsSchema,
+    validateFields,
+} from '@swellback/domain';
+import pick from 'lodash/pick.js';
+import { useState } from 'react';
+import { useAsyncAction } from '../../components/useAsyncAction.js';
+import { useFormState } from '../../components/useFormState.js';
+import { useAccountActions, useAccountState } from '../../context/AccountContext.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { triggerSuccessHaptic } from '../../utils/haptics.js';
+
+function getInitialInput(spot, suggestedName) {
+    return spot
+        ? { ...pick(spot, ['name', 'notes', 'facingDeg']), pin: pick(spot, ['lat', 'lon']) }
+        : { name: suggestedName, notes: '', facingDeg: 270, pin: null };
+}
+
+/** The state and saving of Add Spot (`spot` is null) and Edit Spot. */
+export function useSpotForm({ spot, newSpotId, suggestedName = '' }) {
+    const navigation = useNavigation();
+    const { system } = useServices();
+    const { createSpot, updateSpot } = useAccountActions();
+    // One id for every attempt, so that a retry cannot create a second spot.
+    const [spotId] = useState(() => newSpotId ?? system.createId());
+    const isWithinLimit = useAccountState(({ user, spots, nowMs }) =>
+        canAddSpot({ user, nowMs, spotCount: spots.filter(({ id }) => id !== spotId).length }),
+    );
+    const form = useFormState(() => getInitialInput(spot, suggestedName));
+    const [isMoveWarningOpen, setIsMoveWarningOpen] = useState(false);
+    const { pin } = form.input;
+    const { values: details, errors } = validateFields(spotDetailsSchema, form.input);
+    const openPlan = () => navigation.navigate('Plan', { limit: 'spots' });
+
+    const saving = useAsyncAction(async () => {
+        setIsMoveWarningOpen(false);
+        try {
+            await (spot
+                ? updateSpot({ spot, details, point: pin })
+                : createSpot({ spotId, details, point: pin }));
+        } catch (error) {
+            if (error.reason !== ERROR_REASONS.spotLimit) {
+                throw error;
+            }
+            openPlan();
+            return;
+        }
+        triggerSuccessHaptic();
+        form.allowExit();
+        navigation.goBack();
+    });
+
+    function submitForm() {
+        if (!spot && !isWithinLimit) {
+            openPlan();
+        } else if (errors || !pin) {
+            form.showErrors({ ...errors, pin: pin ? undefined : 'Tap the map to drop a pin' });
+        } else if (spot && isMajorMove(spot, pin)) {
+            setIsMoveWarningOpen(true);
+        } else {
+            saving.runAction();
+        }
+    }
+
+    return {
+        ...form,
+        saving,
+        submitForm,
+        isMoveWarningOpen,
+        closeMoveWarning: () => setIsMoveWarningOpen(false),
+    };
+}

@@ -1,0 +1,54 @@
+import { useEffect } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADII, SPACING } from '../constants/theme.js';
+import { useStyles, useTheme } from '../context/ThemeContext.jsx';
+import { useBottomMargin } from './Screen.jsx';
+
+/** The strip of backdrop that stays tappable above the tallest sheet. */
+const MIN_BACKDROP_HEIGHT = 72;
+
+/** Opens when mounted. `sheetRef.current.hide()` animates it away, then calls `onClose`. */
+export const BottomSheet = ({ sheetRef, onClose, children }) => {
+    const { colors } = useTheme();
+    const styles = useStyles(createStyles);
+    const maxHeight = useWindowDimensions().height - useSafeAreaInsets().top - MIN_BACKDROP_HEIGHT;
+
+    useEffect(() => {
+        sheetRef.current.show();
+    }, [sheetRef]);
+
+    return (
+        <ActionSheet
+            ref={sheetRef}
+            gestureEnabled
+            useBottomSafeAreaPadding={false}
+            overlayColor={colors.scrim}
+            defaultOverlayOpacity={1}
+            backdropProps={{ role: 'button', 'aria-label': 'Close' }}
+            containerStyle={styles.sheet}
+            indicatorStyle={styles.handle}
+            onClose={() => onClose()}
+        >
+            <ScrollView
+                style={{ maxHeight }}
+                contentContainerStyle={[styles.content, { paddingBottom: useBottomMargin() }]}
+                showsVerticalScrollIndicator={false}
+            >
+                {children}
+            </ScrollView>
+        </ActionSheet>
+    );
+};
+
+const createStyles = ({ colors }) =>
+    StyleSheet.create({
+        sheet: {
+            borderTopLeftRadius: RADII.sheet,
+            borderTopRightRadius: RADII.sheet,
+            backgroundColor: colors.surface,
+        },
+        handle: { width: 36, height: 5, marginTop: SPACING.s, backgroundColor: colors.outline },
+        content: { gap: SPACING.s, paddingHorizontal: SPACING.l, paddingTop: SPACING.s },
+    });

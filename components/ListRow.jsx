@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../constants/theme.js';
+import { AppText } from './AppText.jsx';
+import { Card } from './Card.jsx';
+import { Icon } from './Icon.jsx';
+import { Column } from './Layout.jsx';
+
+/** A pressable row with a title, a detail line and a chevron. `Container` is Card or Tile. */
+export const ListRow = ({
+    title,
+    detail,
+    label,
+    leading,
+    trailing,
+    onPress,
+    style,
+    Container = Card,
+}) => (
+    <Container
+        label={label ?? [title, detail].filter(Boolean).join(', ')}
+        onPress={onPress}
+        style={[styles.row, style]}
+    >
+        {leading}
+        <Column fill>
+            <AppText variant="bodyStrong" numberOfLines={2}>
+                {title}
+            </AppText>
+            {detail && (
+                <AppText variant="detail" color="textMuted">
+                    {detail}
+                </AppText>
+            )}
+        </Column>
+        {trailing}
+        {onPress && <Icon name="chevron-forward" size="small" color="textMuted" />}
+    </Container>
+);
+
+const styles = StyleSheet.create({
+    row: {
+        minHeight: 52,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACING.m - SPACING.xxs,
+        paddingVertical: SPACING.m - SPACING.xxs,
+    },
+});

@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+import { RADII, SPACING } from '../constants/theme.js';
+import { useStyles } from '../context/ThemeContext.jsx';
+import { AppText } from './AppText.jsx';
+import { Icon } from './Icon.jsx';
+import { Column } from './Layout.jsx';
+import { PressableScale } from './PressableScale.jsx';
+
+/** `role` is 'radio' or 'checkbox'. */
+export const OptionRow = ({ label, detail, role, isSelected, onPress }) => {
+    const styles = useStyles(createStyles);
+    return (
+        <PressableScale
+            label={label}
+            role={role}
+            aria-checked={isSelected}
+            onPress={onPress}
+            style={styles.row}
+        >
+            <Column fill>
+                <AppText variant="bodyStrong" numberOfLines={2}>
+                    {label}
+                </AppText>
+                {detail && (
+                    <AppText variant="detail" color="textMuted">
+                        {detail}
+                    </AppText>
+                )}
+            </Column>
+            <Icon
+                name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+                size="large"
+                color={isSelected ? 'accent' : 'textMuted'}
+            />
+        </PressableScale>
+    );
+};
+
+const createStyles = ({ colors }) =>
+    StyleSheet.create({
+        row: {
+            flexDirection: 'row',
+            alignItems: 'center',
+            gap: SPACING.m,
+            padding: SPACING.m,
+            borderRadius: RADII.tile,
+            backgroundColor: colors.surfaceVariant,
+        },
+    });

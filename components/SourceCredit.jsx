@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../constants/theme.js';
+import { useServices } from '../context/ServicesContext.js';
+import { formatSources } from '../utils/formatting.js';
+import { logBackgroundError } from '../utils/logging.js';
+import { AppText } from './AppText.jsx';
+import { PressableScale } from './PressableScale.jsx';
+
+const PROVIDER_URL = 'https://open-meteo.com/';
+
+/** Names a snapshot's sources. The provider's licence requires the link beside displayed data. */
+export const SourceCredit = ({ source }) => {
+    const { system } = useServices();
+    return (
+        <PressableScale
+            role="link"
+            label={`${formatSources(source)}. Weather data by Open-Meteo.com`}
+            onPress={() => system.openUrl(PROVIDER_URL).catch(logBackgroundError)}
+            style={styles.link}
+        >
+            <AppText variant="caption" color="textMuted">
+                {formatSources(source)} ·{' '}
+                <AppText variant="captionStrong" color="accent">
+                    Weather data by Open-Meteo.com
+                </AppText>
+            </AppText>
+        </PressableScale>
+    );
+};
+
+const styles = StyleSheet.create({
+    link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+});

@@ -1,0 +1,7 @@
+import { ActivityIndicator } from 'react-native';
+import { useTheme } from '../context/ThemeContext.jsx';
+
+export const Spinner = ({ color = 'accent' }) => {
+    const { colors } = useTheme();
+    return <ActivityIndicator aria-label="Loading" color={colors[color]} />;
+};

@@ -1,0 +1,57 @@
+import Slider from '@react-native-community/slider';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../constants/theme.js';
+import { useTheme } from '../context/ThemeContext.jsx';
+import { triggerSelectionHaptic } from '../utils/haptics.js';
+
+/** A slider with a haptic on each step. `range` is `{ min, max }`; a null `value` is unset. */
+export const StepSlider = ({
+    label,
+    value,
+    valueText,
+    range,
+    step = 1,
+    color = 'accent',
+    onChange,
+}) => {
+    const { colors, isDark } = useTheme();
+    // Changing the native slider's value during a drag makes the thumb jump.
+    const [dragStartValue, setDragStartValue] = useState(null);
+    const activeThumbColor = isDark ? colors.thumb : colors[color];
+
+    const handleValueChange = (newValue) => {
+        if (newValue !== value) {
+            triggerSelectionHaptic();
+            onChange(newValue);
+        }
+    };
+    const handleSlidingComplete = (newValue) => {
+        setDragStartValue(null);
+        handleValueChange(newValue);
+    };
+
+    return (
+        <Slider
+            aria-label={label}
+            aria-valuetext={valueText}
+            value={dragStartValue ?? value ?? range.min}
+            minimumValue={range.min}
+            maximumValue={range.max}
+            step={step}
+            tapToSeek
+            thumbSize={26}
+            thumbTintColor={value === null ? colors.textMuted : activeThumbColor}
+            minimumTrackTintColor={colors[color]}
+            maximumTrackTintColor={colors.outline}
+            onSlidingStart={() => setDragStartValue(value ?? range.min)}
+            onValueChange={handleValueChange}
+            onSlidingComplete={handleSlidingComplete}
+            style={styles.slider}
+        />
+    );
+};
+
+const styles = StyleSheet.create({
+    slider: { height: MIN_TOUCH_SIZE },
+});

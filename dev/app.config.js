@@ -1,0 +1,11 @@
+import { createAppConfig } from '../app.config.js';
+
+const config = createAppConfig('../assets');
+
+export default {
+    ...config,
+    name: 'Swellback Dev',
+    platforms: [...config.platforms, 'web'],
+    web: { output: 'single', favicon: config.icon },
+    extra: { ...config.extra, hasAndroidMapsKey: Boolean(process.env.GOOGLE_MAPS_ANDROID_API_KEY) },
+};

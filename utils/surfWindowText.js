@@ -1,0 +1,36 @@
+import {
+    formatClockTime,
+    formatDayName,
+    getLocalDateTime,
+    getRatingRange,
+} from '@swellback/domain';
+import { formatSessionReference } from './formatting.js';
+
+/** Formats a forecast hour as '08:00' or '8 am'. */
+export function formatHourTime(hour, uses24HourClock) {
+    return formatClockTime(hour.localTime, uses24HourClock).replace(':00 ', ' ');
+}
+
+/** Formats a prediction as '7–9'. */
+export function formatRatingRange(prediction) {
+    const { low, high } = getRatingRange(prediction);
+    return low === high ? String(low) : `${low}–${high}`;
+}
+
+/** Returns `{ when, why }`, such as 'Thu 08:00–11:00' and 'looks like your 10/10 on 14 Oct'. */
+export function describeSurfWindow(surfWindow, { timezone, nowMs, uses24HourClock }) {
+    const { kind, peakHour, firstHour, lastHour } = surfWindow;
+    const dayName = formatDayName(peakHour.localDate, getLocalDateTime(nowMs, timezone).date);
+    const times = [...new Set([firstHour, lastHour])].map((hour) =>
+        formatHourTime(hour, uses24HourClock),
+    );
+    const when = `${dayName} ${times.join('–')}`;
+    if (kind === 'predicted') {
+        return {
+            when,
+            why: `is likely ${formatRatingRange(peakHour.prediction)} out of 10 for you`,
+        };
+    }
+    const reference = formatSessionReference(peakHour.matchedSession, { timezone, nowMs });
+    return { when, why: `${kind === 'match' ? 'looks like' : 'comes closest to'} ${reference}` };
+}
