@@ -1,4 +1,4 @@
-import { deleteDoc, doc, onSnapshot, setDoc } from 'firebase/firestore';
+import { collection, deleteDoc, doc, getDocs, onSnapshot, setDoc } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 import { useEffect, useRef, useState } from 'react';
 import { AppText } from '../../components/AppText.jsx';
@@ -57,8 +57,14 @@ const ProviderFaultGroup = ({ ownerFirestore }) => {
             onSnapshot(reference, (snapshot) => setActiveFault(snapshot.get('fault') ?? NO_FAULT)),
         [reference],
     );
-    const selectFault = (fault) =>
-        fault === NO_FAULT ? deleteDoc(reference) : setDoc(reference, { fault, point: null });
+    const selectFault = async (fault) => {
+        await (fault === NO_FAULT
+            ? deleteDoc(reference)
+            : setDoc(reference, { fault, point: null }));
+        // A cached forecast would hide the fault for up to an hour.
+        const { docs } = await getDocs(collection(ownerFirestore, 'forecastCache'));
+        await Promise.all(docs.map((document) => deleteDoc(document.ref)));
+    };
     return (
         <ChoiceGroup
             title="Provider failure"

@@ -14,13 +14,16 @@ function exportBundles(projectDirectory, cancelSignal) {
         'expo',
         [
             'export',
-            projectDirectory,
             ...platformArguments,
             '--no-bytecode',
             '--source-maps',
             `--output-dir=${OUTPUT_DIRECTORY}`,
         ],
-        { cancelSignal, stdio: ['ignore', 'ignore', 'inherit'] },
+        {
+            cwd: path.join(ROOT_DIRECTORY, projectDirectory),
+            cancelSignal,
+            stdio: ['ignore', 'ignore', 'inherit'],
+        },
     );
 }
 

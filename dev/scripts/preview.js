@@ -14,11 +14,11 @@ export async function copyCanvasKit() {
 
 export async function exportPreview(outputDirectory, cancelSignal) {
     await copyCanvasKit();
-    await runCommand(
-        'expo',
-        ['export', 'dev', '--platform=web', `--output-dir=${outputDirectory}`],
-        { cancelSignal, stdio: ['ignore', 'ignore', 'inherit'] },
-    );
+    await runCommand('expo', ['export', '--platform=web', `--output-dir=${outputDirectory}`], {
+        cwd: path.join(ROOT_DIRECTORY, 'dev'),
+        cancelSignal,
+        stdio: ['ignore', 'ignore', 'inherit'],
+    });
 }
 
 /** Serves `directory` on a free port while `runTask(url)` runs. */

@@ -1,0 +1,30 @@
+import { test } from '../e2e/support/test.js';
+import { captureScreen } from './captureScreen.js';
+
+test('first-run screens', async ({ app }) => {
+    await app.getButton('Continue with Google').waitFor();
+    await captureScreen(app, 'welcome');
+    await app.signIn();
+    await app.getHeading('Add spot').waitFor();
+    await captureScreen(app, 'spot-add-empty');
+    await app.pressButton('Back');
+    await captureScreen(app, 'spots-empty');
+    await app.openTab('History');
+    await captureScreen(app, 'history-empty');
+    await app.openTab('Alerts');
+    await captureScreen(app, 'alerts-empty');
+    await app.openTab('Spots');
+    await app.pressButton('Add spot');
+    await app.fillField('Search places', 'super');
+    await app.getButton(/^Supertubos/).waitFor();
+    await captureScreen(app, 'spot-search');
+    await app.dropPinAt('Supertubos');
+    await captureScreen(app, 'spot-add');
+    await app.pressButton('Save spot');
+    await app.getButton(/^Supertubos.*waves/).waitFor();
+    await captureScreen(app, 'spots-no-sessions');
+    await app.getSpotCard('Supertubos').click();
+    await captureScreen(app, 'forecast-no-sessions');
+    await app.pressButton('Alerts');
+    await captureScreen(app, 'alerts-needs-session');
+});
