@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../constants/theme.js';
 import { useStyles, useTheme } from '../context/ThemeContext.jsx';
 import { useBottomMargin } from './Screen.jsx';
+import { useCloseOnBlur } from './useCloseOnBlur.js';
 
 /** The strip of backdrop that stays tappable above the tallest sheet. */
 const MIN_BACKDROP_HEIGHT = 72;
@@ -15,6 +16,7 @@ export const BottomSheet = ({ sheetRef, onClose, children }) => {
     const styles = useStyles(createStyles);
     const maxHeight = useWindowDimensions().height - useSafeAreaInsets().top - MIN_BACKDROP_HEIGHT;
 
+    useCloseOnBlur(onClose);
     useEffect(() => {
         sheetRef.current.show();
     }, [sheetRef]);

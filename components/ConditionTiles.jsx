@@ -17,6 +17,7 @@ import { DirectionArrow } from './DirectionArrow.jsx';
 import { Icon } from './Icon.jsx';
 import { Column, Row } from './Layout.jsx';
 import { Measurement } from './Measurement.jsx';
+import { useIsNarrowScreen } from './useIsNarrowScreen.js';
 
 const TIDE_TRENDS = {
     rising: { icon: 'trending-up', label: 'Rising' },
@@ -24,14 +25,20 @@ const TIDE_TRENDS = {
     slack: { icon: 'remove', label: 'Slack' },
 };
 
-const Caption = ({ color = 'textMuted', children }) => (
-    <AppText variant="detail" color={color}>
+const Caption = ({ children }) => (
+    <AppText variant="detail" color="textMuted">
         {children}
     </AppText>
 );
 
-const ConditionTile = ({ title, value, unit, children }) => (
-    <Tile title={title} style={styles.tile}>
+const ConditionTile = ({ title, tag, value, unit, children }) => (
+    <Tile style={styles.tile}>
+        <Row wrap justify="space-between">
+            <AppText role="heading" variant="overline" color="textMuted">
+                {title}
+            </AppText>
+            {tag}
+        </Row>
         <Measurement value={value} unit={unit} />
         <Row wrap style={styles.captionRow}>
             {children || <Caption>No data</Caption>}
@@ -46,6 +53,8 @@ export const ConditionTiles = ({ snapshot, spot }) => {
     const { swellDirDeg, windDirDeg } = snapshot;
     const windType = windDirDeg !== null && getWindType(windDirDeg, spot.facingDeg);
     const tideTrend = TIDE_TRENDS[snapshot.tideTrend];
+    const originPrefix = useIsNarrowScreen() ? '' : 'from ';
+    const describeOrigin = (fromDeg) => originPrefix + formatBearing(fromDeg);
 
     return (
         <Column gap="s">
@@ -65,7 +74,7 @@ export const ConditionTiles = ({ snapshot, spot }) => {
                     {swellDirDeg !== null && (
                         <>
                             <DirectionArrow fromDeg={swellDirDeg} color="wave" />
-                            <Caption>{formatBearing(swellDirDeg)}</Caption>
+                            <Caption>{describeOrigin(swellDirDeg)}</Caption>
                         </>
                     )}
                 </ConditionTile>
@@ -75,6 +84,13 @@ export const ConditionTiles = ({ snapshot, spot }) => {
                     title="Wind"
                     value={formatSpeedValue(snapshot.windSpeedMs, units)}
                     unit={SPEED_UNITS[units.speed].label}
+                    tag={
+                        windType && (
+                            <AppText variant="captionStrong" color={WIND_COLOR_NAMES[windType]}>
+                                {windType}
+                            </AppText>
+                        )
+                    }
                 >
                     {windType && (
                         <>
@@ -82,8 +98,7 @@ export const ConditionTiles = ({ snapshot, spot }) => {
                                 fromDeg={windDirDeg}
                                 color={WIND_COLOR_NAMES[windType]}
                             />
-                            <Caption>{formatBearing(windDirDeg)}</Caption>
-                            <Caption color={WIND_COLOR_NAMES[windType]}>{windType}</Caption>
+                            <Caption>{describeOrigin(windDirDeg)}</Caption>
                         </>
                     )}
                 </ConditionTile>

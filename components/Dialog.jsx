@@ -1,6 +1,6 @@
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
+
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../constants/theme.js';
 import { useStyles } from '../context/ThemeContext.jsx';
@@ -8,6 +8,7 @@ import { AppText } from './AppText.jsx';
 import { Button } from './Button.jsx';
 import { InlineMessage } from './InlineMessage.jsx';
 import { Column } from './Layout.jsx';
+import { useCloseOnBlur } from './useCloseOnBlur.js';
 
 /** A themed confirmation, open for as long as it is mounted. */
 export const Dialog = ({
@@ -25,12 +26,15 @@ export const Dialog = ({
 }) => {
     const styles = useStyles(createStyles);
     const { top } = useSafeAreaInsets();
+    useCloseOnBlur(onCancel);
+
     return (
         <Modal
             transparent
             statusBarTranslucent
             navigationBarTranslucent
-            animationType={useReducedMotion() ? 'none' : 'fade'}
+            // A native dismissal animation would overlap the navigation that often follows.
+            animationType="none"
             onRequestClose={() => !isBusy && onCancel()}
         >
             <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top }]}>

@@ -14,5 +14,5 @@ export const DirectionArrow = ({ fromDeg, color, size = 'small' }) => (
 
 const styles = StyleSheet.create({
     // The glyph points north-east. Narrowing it makes the tip distinct from the other corners.
-    glyph: { transform: [{ translateY: 1.5 }, { scaleX: 0.75 }, { rotate: '-45deg' }] },
+    glyph: { transform: [{ translateY: 1.5 }, { scaleX: 0.9 }, { rotate: '-45deg' }] },
 });

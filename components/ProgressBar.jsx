@@ -9,6 +9,7 @@ export const ProgressBar = ({ label, fraction, color = 'accent' }) => {
     const percentage = Math.round(clamp(fraction, 0, 1) * 100);
     return (
         <View
+            accessible
             role="progressbar"
             aria-label={label}
             aria-valuemin={0}

@@ -1,4 +1,3 @@
-import { MISSING_VALUE } from '@swellback/domain';
 import { AppText } from './AppText.jsx';
 import { Row } from './Layout.jsx';
 
@@ -11,7 +10,7 @@ export const RatingFigure = ({ rating }) => (
         aria-label={rating ? `Rated ${rating} out of 10` : 'Not rated'}
     >
         <AppText variant="display" color={rating ? 'rating' : 'textMuted'}>
-            {rating ?? MISSING_VALUE}
+            {rating ?? '?'}
         </AppText>
         <AppText variant="cardTitle" color="textMuted">
             / 10

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE } from '../constants/theme.js';
+import { MIN_TOUCH_SIZE, SPACING } from '../constants/theme.js';
 import { useServices } from '../context/ServicesContext.js';
 import { formatSources } from '../utils/formatting.js';
 import { logBackgroundError } from '../utils/logging.js';
@@ -19,15 +19,15 @@ export const SourceCredit = ({ source }) => {
             style={styles.link}
         >
             <AppText variant="caption" color="textMuted">
-                {formatSources(source)} ·{' '}
                 <AppText variant="captionStrong" color="accent">
                     Weather data by Open-Meteo.com
-                </AppText>
+                </AppText>{' '}
+                · {formatSources(source)}
             </AppText>
         </PressableScale>
     );
 };
 
 const styles = StyleSheet.create({
-    link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+    link: { minHeight: MIN_TOUCH_SIZE, marginVertical: -SPACING.xs, justifyContent: 'center' },
 });

@@ -3,5 +3,5 @@ import { useTheme } from '../context/ThemeContext.jsx';
 
 export const Spinner = ({ color = 'accent' }) => {
     const { colors } = useTheme();
-    return <ActivityIndicator aria-label="Loading" color={colors[color]} />;
+    return <ActivityIndicator accessibilityLabel="Loading" color={colors[color]} />;
 };

@@ -33,8 +33,9 @@ export const StepSlider = ({
 
     return (
         <Slider
-            aria-label={label}
-            aria-valuetext={valueText}
+            // A third-party native view does not translate aria-* props.
+            accessibilityLabel={label}
+            accessibilityValue={{ text: valueText }}
             value={dragStartValue ?? value ?? range.min}
             minimumValue={range.min}
             maximumValue={range.max}

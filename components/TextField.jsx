@@ -18,7 +18,10 @@ export const TextField = ({ label, value, error, lengthLimit, ...inputProps }) =
                     value={value}
                     onFocus={() => setIsFocused(true)}
                     onBlur={() => setIsFocused(false)}
-                    style={inputProps.multiline && styles.multilineInput}
+                    style={[
+                        inputProps.multiline && styles.multilineInput,
+                        lengthLimit && styles.longTextInput,
+                    ]}
                     {...inputProps}
                 />
                 {lengthLimit && (
@@ -37,5 +40,6 @@ export const TextField = ({ label, value, error, lengthLimit, ...inputProps }) =
 };
 
 const styles = StyleSheet.create({
-    multilineInput: { minHeight: 44, maxHeight: 160, textAlignVertical: 'top' },
+    multilineInput: { maxHeight: 120, textAlignVertical: 'top' },
+    longTextInput: { minHeight: 44 },
 });

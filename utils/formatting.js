@@ -13,6 +13,17 @@ const MODEL_NAMES = {
     ecmwf_ifs: 'ECMWF IFS',
 };
 
+const DIRECTION_NAMES = {
+    N: 'north',
+    NE: 'north-east',
+    E: 'east',
+    SE: 'south-east',
+    S: 'south',
+    SW: 'south-west',
+    W: 'west',
+    NW: 'north-west',
+};
+
 /** Formats a count with a regular noun: '1 session', '2,000 sessions'. */
 export function formatCount(count, noun) {
     return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
@@ -28,6 +39,11 @@ export function formatDuration(durationMin) {
 /** Formats a bearing as 'WNW 301°'. */
 export function formatBearing(bearingDeg) {
     return `${getCompassPoint(bearingDeg)} ${normalizeBearing(Math.round(bearingDeg))}°`;
+}
+
+/** Formats a bearing as the nearest of eight direction names, such as 'north-east'. */
+export function formatDirectionName(bearingDeg) {
+    return DIRECTION_NAMES[getCompassPoint(Math.round(bearingDeg / 45) * 45)];
 }
 
 /** Joins the non-empty parts with a middle dot. */

@@ -3,6 +3,7 @@ import { Button } from '../../components/Button.jsx';
 import { Row } from '../../components/Layout.jsx';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen.jsx';
 import { ScreenHeader } from '../../components/ScreenHeader.jsx';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen.js';
 import { useAccountState } from '../../context/AccountContext.js';
 import {
     selectForecast,
@@ -27,6 +28,7 @@ export const ForecastScreen = ({ navigation, route }) => {
     const sessions = useAccountState((state) => selectSpotSessions(state, spotId));
     const isLocked = useAccountState((state) => selectIsSpotLocked(state, spotId));
     const refreshControl = useForecastRefreshControl([spot]);
+    const facingPrefix = useIsNarrowScreen() ? '' : 'Faces ';
 
     if (!spot) {
         return <DeletedSpotScreen />;
@@ -35,7 +37,7 @@ export const ForecastScreen = ({ navigation, route }) => {
         <Screen>
             <ScreenHeader
                 overline={joinDetails(
-                    `Faces ${formatBearing(spot.facingDeg)}`,
+                    facingPrefix + formatBearing(spot.facingDeg),
                     formatCount(sessions.length, 'session'),
                 )}
                 title={spot.name}

@@ -8,7 +8,7 @@ import {
     HEIGHT_UNITS,
     SPEED_UNITS,
 } from '@swellback/domain';
-import chunk from 'lodash/chunk.js';
+
 import upperFirst from 'lodash/upperFirst.js';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText.jsx';
@@ -16,6 +16,7 @@ import { Card, Tile } from '../../components/Card.jsx';
 import { InlineMessage } from '../../components/InlineMessage.jsx';
 import { Row } from '../../components/Layout.jsx';
 import { Measurement } from '../../components/Measurement.jsx';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen.js';
 import { SPACING } from '../../constants/theme.js';
 import { useAccountState, useUnits } from '../../context/AccountContext.js';
 import { selectSpotSessions } from '../../store/selectors.js';
@@ -53,6 +54,7 @@ function describeMedians(conditions, spot, units) {
 /** The median conditions of a spot's sessions rated 8 or more. */
 export const BestConditionsCard = ({ spot, title, onPress, style }) => {
     const units = useUnits();
+    const isNarrowScreen = useIsNarrowScreen();
     const conditions = useAccountState((state) =>
         getBestConditions(selectSpotSessions(state, spot.id)),
     );
@@ -71,17 +73,16 @@ export const BestConditionsCard = ({ spot, title, onPress, style }) => {
         >
             {conditions ? (
                 <Row wrap align="stretch" style={styles.tiles}>
-                    {chunk(medians, 2).map((pair) => (
-                        <Row key={pair[0].caption} align="stretch" style={styles.tiles}>
-                            {pair.map(({ value, unit, caption }) => (
-                                <Tile key={caption} style={styles.tile}>
-                                    <Measurement value={value} unit={unit} />
-                                    <AppText variant="caption" color="textMuted">
-                                        {caption}
-                                    </AppText>
-                                </Tile>
-                            ))}
-                        </Row>
+                    {medians.map(({ value, unit, caption }) => (
+                        <Tile
+                            key={caption}
+                            style={[styles.tile, isNarrowScreen && styles.halfWidthTile]}
+                        >
+                            <Measurement value={value} unit={unit} />
+                            <AppText variant="caption" color="textMuted">
+                                {caption}
+                            </AppText>
+                        </Tile>
                     ))}
                 </Row>
             ) : (
@@ -95,7 +96,12 @@ export const BestConditionsCard = ({ spot, title, onPress, style }) => {
 };
 
 const styles = StyleSheet.create({
-    // Tiles wrap in pairs, so a narrow screen gets two even rows.
-    tiles: { flexGrow: 1, gap: SPACING.xs + SPACING.xxs },
-    tile: { flexGrow: 1, paddingHorizontal: SPACING.s, paddingVertical: SPACING.s },
+    tiles: { gap: SPACING.xs + SPACING.xxs },
+    tile: {
+        flexGrow: 1,
+        paddingHorizontal: SPACING.s,
+        paddingVertical: SPACING.s,
+        minWidth: '21%',
+    },
+    halfWidthTile: { flexBasis: '40%' },
 });

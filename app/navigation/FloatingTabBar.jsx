@@ -18,14 +18,16 @@ const TAB_ICONS = {
 
 export const FloatingTabBar = ({ state, navigation }) => {
     const styles = useStyles(createStyles);
+    const bottomMargin = useBottomMargin();
     const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
     return (
         <View
-            style={[styles.container, { paddingBottom: useBottomMargin() }]}
+            style={styles.container}
             onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}
         >
-            <Row role="tablist" style={styles.pill}>
+            <View style={[styles.contentFade, { height: bottomMargin + SPACING.l }]} />
+            <Row role="tablist" style={[styles.pill, { marginBottom: bottomMargin }]}>
                 {state.routes.map(({ key, name }, index) => {
                     const isSelected = index === state.index;
                     const color = isSelected ? 'accent' : 'textMuted';
@@ -58,12 +60,22 @@ const createStyles = ({ colors, shadows }) =>
     StyleSheet.create({
         container: {
             position: 'absolute',
-            left: SPACING.xl,
-            right: SPACING.xl,
+            left: 0,
+            right: 0,
             bottom: 0,
             pointerEvents: 'box-none',
         },
+        // Fades out the rows that scroll under the pill.
+        contentFade: {
+            position: 'absolute',
+            left: 0,
+            right: 0,
+            bottom: 0,
+            backgroundColor: colors.background,
+            boxShadow: `0px 0px 24px 20px ${colors.background}`,
+        },
         pill: {
+            marginHorizontal: SPACING.xl,
             paddingHorizontal: SPACING.xs,
             borderRadius: RADII.pill,
             borderWidth: StyleSheet.hairlineWidth,

@@ -59,7 +59,7 @@ export const FacingDial = ({ facingDeg, radius, onChange }) => {
             />
             {CARDINAL_POINTS.map((point, index) => {
                 const angle = convertToRadians(index * 90);
-                const distance = radius + SPACING.m;
+                const distance = radius + SPACING.xxl;
                 const transform = [
                     { translateX: distance * Math.sin(angle) },
                     { translateY: -distance * Math.cos(angle) },
@@ -77,7 +77,8 @@ export const FacingDial = ({ facingDeg, radius, onChange }) => {
             <GestureDetector gesture={dragGesture}>
                 <Animated.View
                     accessible
-                    role="slider"
+                    // iOS derives its adjustable trait only from this spelling of the role.
+                    accessibilityRole="adjustable"
                     aria-label="Facing direction"
                     aria-valuetext={formatBearing(facingDeg)}
                     accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 /** Android delivers touches only inside a parent's bounds, so the box must contain the dial. */
-const OVERLAY_SIZE = 260;
+const OVERLAY_SIZE = 280;
 
 /** Centres `children` on `position`, an `{ x, y }` within the map. */
 export const PinOverlay = ({ position, children }) => (

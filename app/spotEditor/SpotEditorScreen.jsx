@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Dialog } from '../../components/Dialog.jsx';
@@ -14,6 +14,7 @@ import { getSpotRegion, getSurroundingRegion } from './mapRegions.js';
 import { MapToolbar } from './MapToolbar.jsx';
 import { SpotFormPanel } from './SpotFormPanel.jsx';
 import { useMapRegion } from './useMapRegion.js';
+import { useSearchMode } from './useSearchMode.js';
 import { useSpotForm } from './useSpotForm.js';
 
 const TOOLBAR_HEIGHT = 64;
@@ -24,20 +25,15 @@ export const SpotEditorScreen = ({ navigation, route }) => {
     const { spotId, newSpotId, suggestedName } = route.params ?? {};
     const styles = useStyles(createStyles);
     const { SpotMap } = useServices();
-    const minMapHeight = useSafeAreaInsets().top + TOOLBAR_HEIGHT;
+    const toolbarBottom = useSafeAreaInsets().top + TOOLBAR_HEIGHT;
     const dialRadius = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 58 : 92;
     // Edits are compared with the spot as it was when the screen opened.
     const [spot] = useState(useAccountState((state) => selectSpot(state, spotId)));
     const form = useSpotForm({ spot, newSpotId, suggestedName });
     const [region, setRegion] = useMapRegion(spot);
-    const [isSearching, setIsSearching] = useState(false);
+    const { isSearching, startSearch, endSearch } = useSearchMode();
     const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
     const [lastPlaceName, setLastPlaceName] = useState('');
-
-    const endSearch = () => {
-        Keyboard.dismiss();
-        setIsSearching(false);
-    };
 
     const dropPin = ({ lat, lon }) => {
         endSearch();
@@ -63,8 +59,13 @@ export const SpotEditorScreen = ({ navigation, route }) => {
 
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-            <View style={[styles.map, { minHeight: minMapHeight }]}>
-                <SpotMap region={region} pin={form.input.pin} onPressPoint={dropPin}>
+            <View style={[styles.map, { minHeight: toolbarBottom }]}>
+                <SpotMap
+                    region={region}
+                    topInset={toolbarBottom}
+                    pin={form.input.pin}
+                    onPressPoint={dropPin}
+                >
                     <FacingDial
                         facingDeg={form.input.facingDeg}
                         radius={dialRadius}
@@ -74,7 +75,7 @@ export const SpotEditorScreen = ({ navigation, route }) => {
                 <MapToolbar
                     isSearching={isSearching}
                     onBack={isSearching ? endSearch : navigation.goBack}
-                    onStartSearch={() => setIsSearching(true)}
+                    onStartSearch={startSearch}
                     onSelectPlace={selectPlace}
                     onLocate={(point) => setRegion(getSurroundingRegion(point))}
                 />

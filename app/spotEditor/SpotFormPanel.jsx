@@ -1,4 +1,4 @@
-import { getCompassPoint, reverseBearing } from '@swellback/domain';
+import { reverseBearing } from '@swellback/domain';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.jsx';
 import { Button } from '../../components/Button.jsx';
@@ -8,7 +8,7 @@ import { useBottomMargin } from '../../components/Screen.jsx';
 import { TextField } from '../../components/TextField.jsx';
 import { applyOpacity, RADII, SPACING } from '../../constants/theme.js';
 import { useStyles } from '../../context/ThemeContext.jsx';
-import { formatBearing } from '../../utils/formatting.js';
+import { formatBearing, formatDirectionName } from '../../utils/formatting.js';
 
 /** `form` comes from useSpotForm. `onDelete` is given only for an existing spot. */
 export const SpotFormPanel = ({ form, onDelete }) => {
@@ -16,7 +16,7 @@ export const SpotFormPanel = ({ form, onDelete }) => {
     const { input, errors, saving, updateInput } = form;
     const errorMessage = errors.pin ?? saving.errorMessage;
     const hint = input.pin
-        ? `Wind from the ${getCompassPoint(reverseBearing(input.facingDeg))} is offshore here.`
+        ? `Wind from the ${formatDirectionName(reverseBearing(input.facingDeg))} is offshore here.`
         : 'Your spots are private to you.';
 
     return (
@@ -56,7 +56,7 @@ export const SpotFormPanel = ({ form, onDelete }) => {
                 <TextField
                     label="Notes"
                     placeholder="Parking, paddle-out, hazards"
-                    enterKeyHint="done"
+                    multiline
                     value={input.notes}
                     error={errors.notes}
                     onChangeText={(notes) => updateInput({ notes })}

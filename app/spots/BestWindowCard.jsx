@@ -30,7 +30,7 @@ export const BestWindowCard = () => {
                 isHighlighted
                 overline="Start here"
                 title="What’s the best day you remember?"
-                message="Log it, back to 2017, and we’ll look out for the next one."
+                message="Log it and we’ll look out for the next one."
                 figureIcon="arrow-forward"
                 onPress={() => navigation.navigate('SessionEditor')}
             />

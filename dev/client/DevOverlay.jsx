@@ -14,7 +14,7 @@ import { PushBanner } from './PushBanner.jsx';
 export const DevOverlay = ({ emulators }) => {
     const styles = useStyles(createStyles);
     const isPanelOpen = useDevStore((state) => state.isPanelOpen);
-    const top = Math.max(useSafeAreaInsets().top - SPACING.s, SPACING.xxs);
+    const top = Math.max(useSafeAreaInsets().top - SPACING.m, SPACING.xxs);
 
     return (
         <View style={[styles.overlay, { top }]}>

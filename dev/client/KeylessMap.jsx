@@ -20,9 +20,10 @@ function limitRegion({ lat, lon, spanDeg }) {
 }
 
 /** Stands in for NativeSpotMap where there is no Maps key: real coastlines, drawn with Skia. */
-export const KeylessMap = ({ region, pin, onPressPoint, children }) => {
+export const KeylessMap = ({ region, topInset, pin, onPressPoint, children }) => {
     const { colors } = useTheme();
     const [size, handleLayout] = useLayoutSize();
+    const viewport = useMemo(() => size && { ...size, topInset }, [size, topInset]);
     const [drag, setDrag] = useState(NO_DRAG);
     // The user's panning and zooming apply until the screen passes a new `region`.
     const [movement, setMovement] = useState(null);
@@ -31,10 +32,10 @@ export const KeylessMap = ({ region, pin, onPressPoint, children }) => {
         [movement, region],
     );
     const landPath = useMemo(
-        () => size && buildLandPath(visibleRegion, size),
-        [visibleRegion, size],
+        () => viewport && buildLandPath(visibleRegion, viewport),
+        [visibleRegion, viewport],
     );
-    const projection = size && createProjection(visibleRegion, size);
+    const projection = viewport && createProjection(visibleRegion, viewport);
     const pinCoordinates = pin && projection?.([pin.lon, pin.lat]);
 
     const moveMap = (fields) => setMovement({ from: region, to: { ...visibleRegion, ...fields } });
@@ -49,7 +50,8 @@ export const KeylessMap = ({ region, pin, onPressPoint, children }) => {
                 setDrag({ x: translationX, y: translationY }),
             )
             .onEnd(({ translationX, translationY }) => {
-                moveMap(getPointAt(size.width / 2 - translationX, size.height / 2 - translationY));
+                const [centerX, centerY] = projection.translate();
+                moveMap(getPointAt(centerX - translationX, centerY - translationY));
                 setDrag(NO_DRAG);
             }),
         Gesture.Tap()

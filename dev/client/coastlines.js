@@ -15,20 +15,20 @@ function decodeLand(topology) {
 const getDetailedLand = once(() => decodeLand(require('world-atlas/land-10m.json')));
 const getCoarseLand = once(() => decodeLand(require('world-atlas/land-110m.json')));
 
-export function createProjection({ lat, lon, spanDeg }, { width, height }) {
+export function createProjection({ lat, lon, spanDeg }, { width, height, topInset }) {
     return geoMercator()
         .rotate([-lon, 0])
         .center([0, lat])
         .scale((width / spanDeg) * (180 / Math.PI))
-        .translate([width / 2, height / 2])
+        .translate([width / 2, (height + topInset) / 2])
         .precision(0);
 }
 
 /** Returns the land as an SVG path that covers the viewport and one more on each side. */
-export function buildLandPath(region, size) {
-    const projection = createProjection(region, size).clipExtent([
-        [-size.width, -size.height],
-        [2 * size.width, 2 * size.height],
+export function buildLandPath(region, viewport) {
+    const projection = createProjection(region, viewport).clipExtent([
+        [-viewport.width, -viewport.height],
+        [2 * viewport.width, 2 * viewport.height],
     ]);
     const land = region.spanDeg > MAX_DETAILED_SPAN_DEG ? getCoarseLand() : getDetailedLand();
     return geoPath(projection).digits(1)(land);

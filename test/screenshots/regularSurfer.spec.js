@@ -48,7 +48,9 @@ test('alert and settings screens', async ({ app, seededSpots }) => {
     await app.getByRole('switch', `Alerts for ${seededSpots[0].name}`).click();
     await app.getText(/^Off/).nth(2).waitFor();
     await app.getByRole('switch', `Alerts for ${seededSpots[0].name}`).click();
-    await app.getText('Minimum score').waitFor();
+    await app.getButton(/^Notification: /).waitFor();
+    await captureScreen(app, 'push');
+    await app.pressButton('Dismiss');
     await captureScreen(app, 'alerts');
     await app.openTab('Settings');
     await captureScreen(app, 'settings');

@@ -70,10 +70,14 @@ export const TimelineCanvas = memo(function TimelineCanvas({
         <Canvas style={{ position: 'absolute', width, height: TIMELINE_HEIGHT * scale }}>
             <Group transform={transform}>
                 <RoundedRect {...getColumnProps(currentHourMs)} opacity={0.1} />
-                {selectedHour && (
-                    <RoundedRect {...getColumnProps(selectedHour.timeMs)} opacity={0.16} />
-                )}
                 {picture && <Picture picture={picture} />}
+                {selectedHour && (
+                    <RoundedRect
+                        {...getColumnProps(selectedHour.timeMs)}
+                        style="stroke"
+                        strokeWidth={1.25}
+                    />
+                )}
             </Group>
         </Canvas>
     );

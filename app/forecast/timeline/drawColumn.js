@@ -3,7 +3,7 @@ import {
     formatPeriod,
     formatSpeedValue,
     getWindType,
-    GOOD_PREDICTED_RATING,
+    MIN_BEST_RATING,
     MISSING_VALUE,
 } from '@swellback/domain';
 import { applyOpacity, RADII, WIND_COLOR_NAMES } from '../../../constants/theme.js';
@@ -48,10 +48,11 @@ function drawRating(painter, { hour, x }, { colors }) {
         painter.drawText(MISSING_VALUE, { x, y, color: colors.textMuted, fontName: 'regular' });
         return;
     }
-    if (hour.prediction.rating >= GOOD_PREDICTED_RATING) {
+    const rating = Math.round(hour.prediction.rating);
+    if (rating >= MIN_BEST_RATING) {
         painter.drawBox({ ...CELL, x, top, height: 18, color: applyOpacity(colors.rating, 0.18) });
     }
-    painter.drawText(hour.prediction.rating.toFixed(0), { x, y, color: colors.rating });
+    painter.drawText(String(rating), { x, y, color: colors.rating });
 }
 
 function drawWaves(painter, { hour, x }, { colors, units, maxWaveHeightM }) {

@@ -7,8 +7,8 @@ import { COLUMN_WIDTH, getTimeX, ROWS } from './layout.js';
 /** Keeps a sea with almost no tide flat, instead of stretching its centimetres over the row. */
 const MIN_RANGE_M = 0.6;
 
-const CURVE_TOP = ROWS.tide.contentTop + 22;
-const CURVE_BOTTOM = ROWS.tide.bottom - 12;
+const CURVE_TOP = ROWS.tide.contentTop + 20;
+const CURVE_BOTTOM = ROWS.tide.bottom - 10;
 const LABEL_HALF_WIDTH = 46;
 
 function createHeightScale(hours) {

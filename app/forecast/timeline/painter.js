@@ -15,6 +15,8 @@ function createPaint(color) {
 
 /** Wraps a Skia canvas in the shapes that the timeline uses. `fonts` maps a name to a font. */
 export function createPainter(canvas, fonts) {
+    // Glyph advances are otherwise rounded to whole points, which spaces small text unevenly.
+    Object.values(fonts).forEach((font) => font.setLinearMetrics(true));
     const getPaint = memoize(createPaint);
     const arrowPath = Skia.Path.MakeFromSVGString(ARROW_SVG_PATH);
     const getTextWidth = memoize(
