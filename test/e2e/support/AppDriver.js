@@ -1,10 +1,12 @@
 import { expect } from '@playwright/test';
+import { ALL_SERVICES, BackendNetwork } from './BackendNetwork.js';
 
 /** Operates the app as a surfer does, through accessible roles and names. */
 export class AppDriver {
     constructor(page, uid) {
         this.page = page;
         this.uid = uid;
+        this.network = new BackendNetwork(page);
     }
 
     getByRole(role, name) {
@@ -54,9 +56,26 @@ export class AppDriver {
         await this.pressButton('Done');
     }
 
-    async signIn() {
+    async signIn(loginLabel = 'Test surfer') {
         await this.pressButton('Continue with Google');
-        await this.chooseOption('Test surfer');
+        await this.chooseOption(loginLabel);
+        await expect(this.getHeading('Test logins')).toBeHidden();
+    }
+
+    async signOut() {
+        await this.openSetting('Sign out');
+        await expect(this.getHeading('Sign out?')).toBeVisible();
+        await this.pressButton('Sign out');
+        await expect(this.getButton('Continue with Google')).toBeVisible();
+    }
+
+    async openSetting(name) {
+        await this.openTab('Settings');
+        await this.pressButton(name);
+    }
+
+    expectText(text) {
+        return expect(this.getText(text).first()).toBeVisible();
     }
 
     /** Fills in Add Spot, which must be open, from the first search result. */
@@ -75,6 +94,66 @@ export class AppDriver {
 
     getSpotCard(spotName) {
         return this.getButton(new RegExp(`^${spotName}, `));
+    }
+
+    expectForecastOnCard(spotName) {
+        return expect(this.getSpotCard(spotName)).toHaveAccessibleName(/waves \d/);
+    }
+
+    openForecast(spotName) {
+        return this.getSpotCard(spotName).click();
+    }
+
+    async openSpotEditor(spotName) {
+        await this.openForecast(spotName);
+        await this.pressButton('Edit spot');
+    }
+
+    getHourColumns() {
+        return this.page.getByTestId('hour-column');
+    }
+
+    /** `dayAndTime` is local to the spot, such as 'Thursday 10:00'. */
+    getHourColumn(dayAndTime) {
+        return this.getButton(new RegExp(`^${dayAndTime}, `));
+    }
+
+    getAlertToggle(spotName) {
+        return this.getByRole('switch', `Alerts for ${spotName}`);
+    }
+
+    async enableAlert(spotName) {
+        await this.openTab('Alerts');
+        await this.getAlertToggle(spotName).click();
+        await expect(this.getAlertToggle(spotName)).toBeChecked();
+    }
+
+    getNotification() {
+        return this.getButton(/^Notification: /);
+    }
+
+    getSessionRows() {
+        return this.getButton(/^\d+ \w+ \d{4}, .+, rated \d+, /);
+    }
+
+    async openNewestSession() {
+        await this.openTab('History');
+        await this.getSessionRows().first().click();
+    }
+
+    async editNewestSession() {
+        await this.openNewestSession();
+        await this.pressButton('Edit session');
+    }
+
+    async deleteNewestSession() {
+        await this.openNewestSession();
+        await this.pressButton('Delete session');
+        await this.pressButton('Delete');
+    }
+
+    expectReadySnapshot() {
+        return this.expectText(/Waves: .+ · Wind: .+ · Tide: .+/);
     }
 
     rateSession(rating) {
@@ -109,6 +188,27 @@ export class AppDriver {
         await this.pressButton('Open the dev panel');
         await this.getByRole('radiogroup', groupTitle).getByRole('radio', { name: value }).click();
         await this.pressButton('Done');
+    }
+
+    /** Kills the app and opens it again. */
+    async restartApp() {
+        await this.page.goto('/');
+        await expect(this.getButton('Open the dev panel')).toBeVisible();
+    }
+
+    /** A browser needs its network to load the app, so only the backend is refused meanwhile. */
+    async restartAppOffline() {
+        await this.page.goto('about:blank');
+        await this.network.refuseRequests(ALL_SERVICES);
+        await this.setOffline(false);
+        await this.restartApp();
+        await this.setOffline(true);
+        await this.network.restoreServices();
+    }
+
+    /** Taps the backdrop above the open sheet. */
+    closeSheet() {
+        return this.getButton('Close').click({ position: { x: 20, y: 30 } });
     }
 
     setOffline(isOffline) {

@@ -3,10 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { createTestUser } from '../../../dev/seed/index.js';
 import { AppDriver } from './AppDriver.js';
 import { EMULATOR_PORTS, FIXED_TIME, seedRegular } from './backend.js';
+import { ServerAccount } from './ServerAccount.js';
+import { SUPERTUBOS } from './spots.js';
 
 export const { expect } = baseTest;
 
-/** Loads the app in `page`, with the clock stopped and `uid` as the only test login. */
+/** Loads the app in `page`, with the clock stopped and `uid` as the first test login. */
 export async function launchApp(page, uid) {
     await page.addInitScript(
         (options) => {
@@ -15,7 +17,10 @@ export async function launchApp(page, uid) {
         {
             ports: EMULATOR_PORTS,
             fixedTime: FIXED_TIME,
-            logins: [{ subject: uid, label: 'Test surfer' }],
+            logins: [
+                { subject: uid, label: 'Test surfer' },
+                { subject: `${uid}-second`, label: 'Second surfer' },
+            ],
         },
     );
     await page.goto('/');
@@ -30,6 +35,24 @@ export const test = baseTest.extend({
         const { uid } = await createTestUser(randomUUID());
         await provideFixture(await launchApp(page, uid));
         expect(pageErrors).toEqual([]);
+    },
+
+    /** The server side of the identity that `app` signs in with. */
+    account: ({ app }, provideFixture) => provideFixture(new ServerAccount(app.uid)),
+
+    /** Signs `app` in to a free account with one spot, whose forecast has loaded. */
+    spot: async ({ app, account }, provideFixture) => {
+        const spot = await account.addSpot(SUPERTUBOS);
+        await app.signIn();
+        await app.expectForecastOnCard(spot.name);
+        await provideFixture(spot);
+    },
+
+    /** Another device, with storage and a network of its own, for the same identity. */
+    secondApp: async ({ app, browser }, provideFixture) => {
+        const context = await browser.newContext();
+        await provideFixture(await launchApp(await context.newPage(), app.uid));
+        await context.close();
     },
 
     /** Signs `app` in to a seeded premium account, and provides its three spots. */
