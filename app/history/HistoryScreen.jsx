@@ -14,6 +14,7 @@ import { SnapshotProgressCard } from '../import/SnapshotProgressCard.jsx';
 import { FirstSyncGate } from '../sync/FirstSyncGate.jsx';
 import { SyncBanner } from '../sync/SyncBanner.jsx';
 import { ActivityCard } from './ActivityCard.jsx';
+import { FailedSnapshotsBanner } from './FailedSnapshotsBanner.jsx';
 import { HistoryFilters } from './HistoryFilters.jsx';
 import { SessionList } from './SessionList.jsx';
 import { SpotInsights } from './SpotInsights.jsx';
@@ -59,6 +60,7 @@ export const HistoryScreen = ({ navigation }) => {
             />
             <SyncBanner />
             <SnapshotProgressCard />
+            <FailedSnapshotsBanner />
             {sessions.length > 0 && (
                 <>
                     <SpotInsights

@@ -11,14 +11,19 @@ import { selectIsSpotLocked, selectSpot } from '../../store/selectors.js';
 import { describeWrite } from './describeWrite.js';
 
 /** The server gives no reason for a refusal, so it is inferred from the current data. */
-function selectRefusalCause(state, { formInput }) {
+function selectRefusalCause(state, { operation, formInput, isUnreadable }) {
+    if (isUnreadable) {
+        return 'This phone couldn’t read a change that hadn’t synced. Check your latest sessions.';
+    }
     if (formInput && !selectSpot(state, formInput.spotId)) {
         return 'Its spot was deleted. Edit it to choose another.';
     }
     if (formInput && selectIsSpotLocked(state, formInput.spotId)) {
         return 'Its spot is locked on the free plan.';
     }
-    return 'The server refused it. It may have been deleted on another device.';
+    return operation === 'create'
+        ? 'The server refused it. Check its date, and the date on this phone.'
+        : 'The server refused it. It may have been deleted on another device.';
 }
 
 export const RefusedWriteCard = ({ write, spots }) => {

@@ -11,7 +11,11 @@ const TITLES = {
 };
 
 /** Returns `{ title, detail }` for a pending or refused write. */
-export function describeWrite({ collectionName, documentId, operation, fields, formInput }, spots) {
+export function describeWrite(write, spots) {
+    if (write.isUnreadable) {
+        return { title: 'Unreadable change', detail: null };
+    }
+    const { collectionName, documentId, operation, fields, formInput } = write;
     const spotId = formInput?.spotId ?? documentId;
     const detail = joinDetails(
         fields?.name ?? spots.find((spot) => spot.id === spotId)?.name,
