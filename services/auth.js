@@ -14,9 +14,14 @@ function createCredential({ provider, idToken, rawNonce }) {
 
 export function createAuthService(firebaseAuth) {
     return {
-        /** Exchanges the identity provider's token for a Firebase user. */
-        signIn: (identityToken) =>
-            signInWithCredential(firebaseAuth, createCredential(identityToken)),
+        /** Exchanges the identity provider's token for a Firebase user. Resolves to the uid. */
+        async signIn(identityToken) {
+            const { user } = await signInWithCredential(
+                firebaseAuth,
+                createCredential(identityToken),
+            );
+            return user.uid;
+        },
         signOut: () => signOut(firebaseAuth),
         /** Calls `listener` with the uid, or null when signed out. Returns an unsubscribe function. */
         onUidChange: (listener) =>

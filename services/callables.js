@@ -18,6 +18,14 @@ const TIMEOUTS_MS = {
     deleteAccount: 120_000,
 };
 
+function getErrorReason(error) {
+    // The SDK reports a lost connection and a server crash with the same code, and no reason.
+    const reason = error.details?.reason ?? ERROR_REASONS.unreachable;
+    // When a token refresh fails, the SDK sends the request without a token. A revoked sign-in
+    // is reported by Firebase Auth instead, which closes the account.
+    return reason === ERROR_REASONS.unauthenticated ? ERROR_REASONS.unreachable : reason;
+}
+
 /** Returns one async function per callable. Each rejects only with an AppError. */
 export function createCallables(functions) {
     return mapValues(TIMEOUTS_MS, (timeoutMs, name) => {
@@ -28,9 +36,9 @@ export function createCallables(functions) {
                 const response = await pTimeout(invokeCallable(data), { milliseconds: timeoutMs });
                 return response.data;
             } catch (error) {
-                // The SDK reports a lost connection and a server crash with the same code.
-                const reason = error.details?.reason ?? ERROR_REASONS.unreachable;
-                throw new AppError(reason, `${name} failed: ${error.message}`, { cause: error });
+                throw new AppError(getErrorReason(error), `${name} failed: ${error.message}`, {
+                    cause: error,
+                });
             }
         };
     });

@@ -31,6 +31,11 @@ function buildWriteData(collectionName, fields) {
 }
 
 export function createDatabase(firestore) {
+    const unansweredWrites = new Set();
+
+    const hasUnansweredWrite = (documentId) =>
+        [...unansweredWrites].some((write) => write.documentId === documentId);
+
     async function sendWrite({ collectionName, documentId, operation, fields }) {
         const reference = doc(firestore, collectionName, documentId);
         if (operation === 'delete') {
@@ -58,10 +63,16 @@ export function createDatabase(firestore) {
     }
 
     return {
-        subscribe: (target, listeners) => subscribeToCollection(firestore, target, listeners),
+        subscribe: (target, listeners) =>
+            subscribeToCollection(firestore, { ...target, hasUnansweredWrite }, listeners),
 
         /** Offline, the promise stays unsettled and the SDK sends the write on reconnection. */
-        commitWrite: (write) => sendWrite(write).catch(throwAppError),
+        commitWrite(write) {
+            unansweredWrites.add(write);
+            return sendWrite(write)
+                .catch(throwAppError)
+                .finally(() => unansweredWrites.delete(write));
+        },
 
         createSessions(sessions) {
             const batch = writeBatch(firestore);

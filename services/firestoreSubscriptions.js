@@ -43,7 +43,11 @@ function subscribeToQuery(firestore, target, { onChange, onDisconnect, onError }
 
     const recordChange = ({ type, doc: snapshot }) => {
         if (type === 'removed') {
-            documentsById[snapshot.id] = null;
+            // An unconfirmed server timestamp matches no `updatedAt` filter, so this device's own
+            // edit removes the session from the cursor query until the server answers.
+            if (!(target.updatedAfterMs && target.hasUnansweredWrite(snapshot.id))) {
+                documentsById[snapshot.id] = null;
+            }
         } else if (!snapshot.metadata.hasPendingWrites) {
             documentsById[snapshot.id] = readDocument(snapshot);
             latestUpdateMs = Math.max(latestUpdateMs, snapshot.get('updatedAt')?.toMillis() ?? 0);
@@ -67,9 +71,9 @@ function subscribeToQuery(firestore, target, { onChange, onDisconnect, onError }
 }
 
 /**
- * Listens to the documents of `target`: `{ collectionName, uid, updatedAfterMs }`. `onChange`
- * receives only server-confirmed data: `documentsById` (null for a deleted document),
- * `latestUpdateMs` and, when the result is the whole collection, `getAllIds`.
+ * Listens to the documents of `target`: `{ collectionName, uid, updatedAfterMs,
+ * hasUnansweredWrite }`. `onChange` receives `documentsById` as the server confirmed them (null
+ * for a deleted one), `latestUpdateMs` and, when the result is the whole collection, `getAllIds`.
  */
 export function subscribeToCollection(firestore, target, listeners) {
     return target.collectionName === 'users'

@@ -1,6 +1,7 @@
 import { AppError, ERROR_REASONS } from '@swellback/domain';
 import mapValues from 'lodash/mapValues.js';
-import { SCHEMAS_BY_KIND, STORAGE_VERSION } from './persistedSchema.js';
+import { logBackgroundError } from '../utils/logging.js';
+import { getKeyKind, SCHEMAS_BY_KIND, STORAGE_VERSION } from './persistedSchema.js';
 
 function parseValue(kind, text) {
     try {
@@ -21,22 +22,28 @@ function throwStorageError(error) {
 export function createAccountStorage(storage, uid) {
     const prefix = `swellback/v${STORAGE_VERSION}/${uid}/`;
 
-    async function listStorageKeys() {
-        return (await storage.getAllKeys()).filter((storageKey) => storageKey.startsWith(prefix));
+    async function listKeys() {
+        const storageKeys = await storage.getAllKeys().catch(throwStorageError);
+        return storageKeys
+            .filter((storageKey) => storageKey.startsWith(prefix))
+            .map((storageKey) => storageKey.slice(prefix.length));
     }
+
+    const removeValue = (key) => storage.removeItem(prefix + key).catch(throwStorageError);
 
     return {
         /** Resolves to the valid values grouped by kind, and the keys of the invalid ones. */
         async loadAll() {
-            const entries = await listStorageKeys()
-                .then((storageKeys) => storage.multiGet(storageKeys))
-                .catch(throwStorageError);
+            const keys = await listKeys();
+            // multiGet rejects as a whole when one value is unreadable.
+            const texts = await Promise.all(
+                keys.map((key) => storage.getItem(prefix + key).catch(logBackgroundError)),
+            );
             const valuesByKind = mapValues(SCHEMAS_BY_KIND, () => []);
             const corruptKeys = [];
-            entries.forEach(([storageKey, text]) => {
-                const key = storageKey.slice(prefix.length);
-                const [kind] = key.split('/');
-                const value = parseValue(kind, text);
+            keys.forEach((key, index) => {
+                const kind = getKeyKind(key);
+                const value = parseValue(kind, texts[index]);
                 if (value) {
                     valuesByKind[kind].push(value);
                 } else {
@@ -51,14 +58,16 @@ export function createAccountStorage(storage, uid) {
                 prefix + key,
                 JSON.stringify(value),
             ]);
-            await storage.multiSet(entries).catch(throwStorageError);
+            // multiSet throws on an empty array.
+            if (entries.length > 0) {
+                await storage.multiSet(entries).catch(throwStorageError);
+            }
         },
 
-        removeValue: (key) => storage.removeItem(prefix + key).catch(throwStorageError),
+        removeValue,
 
         async removeAll() {
-            const storageKeys = await listStorageKeys();
-            await Promise.all(storageKeys.map((storageKey) => storage.removeItem(storageKey)));
+            await Promise.all((await listKeys()).map(removeValue));
         },
     };
 }

@@ -1,7 +1,8 @@
-import { getDefaultUnits } from '@swellback/domain';
+import { ERROR_REASONS, getDefaultUnits } from '@swellback/domain';
 import pTimeout from 'p-timeout';
 import { createStore } from 'zustand/vanilla';
 import { logBackgroundError } from '../utils/logging.js';
+import { createAccountStorage } from './accountStorage.js';
 import { openAccount } from './openAccount.js';
 
 export const SIGN_IN_TIMEOUT_MS = 20_000;
@@ -24,16 +25,15 @@ export function createAuthStore(services) {
             await auth.signOut().catch(logBackgroundError);
         }
 
-        async function eraseAccount() {
-            const { account } = getState();
+        async function eraseAccount(account) {
             await closeAccount();
-            await account?.eraseDeviceData();
+            await account.eraseDeviceData();
         }
 
         /** A deletion from this device ends in deleteAccount, once the auth user is gone too. */
         function handleProfileDeleted() {
             if (!getState().isDeletingAccount) {
-                eraseAccount().catch(logBackgroundError);
+                eraseAccount(getState().account).catch(logBackgroundError);
             }
         }
 
@@ -46,6 +46,28 @@ export function createAuthStore(services) {
             });
             setState({ account });
             stopWatchingAuth = auth.onUidChange((authUid) => authUid !== uid && closeAccount());
+        }
+
+        /** Resolves to the result of createUserProfile, or null when the user cancels. */
+        async function requestProfile(provider) {
+            const identityToken = await identity.requestToken(provider);
+            if (!identityToken) {
+                return null;
+            }
+            const uid = await pTimeout(auth.signIn(identityToken), {
+                milliseconds: SIGN_IN_TIMEOUT_MS,
+            });
+            const { regionCode, timezone, uses24HourClock } = system.getLocale();
+            const units = getDefaultUnits(regionCode);
+            try {
+                return await callables.createUserProfile({ units, timezone, uses24HourClock });
+            } catch (error) {
+                // The server has just finished an interrupted deletion of this account.
+                if (error.reason === ERROR_REASONS.accountMissing) {
+                    await createAccountStorage(storage, uid).removeAll().catch(logBackgroundError);
+                }
+                throw error;
+            }
         }
 
         return {
@@ -67,18 +89,16 @@ export function createAuthStore(services) {
 
             /** Resolves with no account when the user cancels. Rejects on a failure or timeout. */
             async signIn(provider) {
-                const identityToken = await identity.requestToken(provider);
-                if (!identityToken) {
+                const profile = await requestProfile(provider).catch((error) => {
+                    if (error.reason !== ERROR_REASONS.accountMissing) {
+                        throw error;
+                    }
+                    // The same identity now gets a new auth user.
+                    return requestProfile(provider);
+                });
+                if (!profile) {
                     return;
                 }
-                await pTimeout(auth.signIn(identityToken), { milliseconds: SIGN_IN_TIMEOUT_MS });
-                const { regionCode, timezone, uses24HourClock } = system.getLocale();
-                const units = getDefaultUnits(regionCode);
-                const profile = await callables.createUserProfile({
-                    units,
-                    timezone,
-                    uses24HourClock,
-                });
                 await storage
                     .setItem(SIGNED_IN_UID_KEY, profile.user.uid)
                     .catch(logBackgroundError);
@@ -96,10 +116,12 @@ export function createAuthStore(services) {
             },
 
             async deleteAccount() {
+                // Firebase Auth can close the account before the callable answers.
+                const { account } = getState();
                 setState({ isDeletingAccount: true });
                 try {
                     await callables.deleteAccount();
-                    await eraseAccount();
+                    await eraseAccount(account);
                 } finally {
                     setState({ isDeletingAccount: false });
                 }

@@ -3,13 +3,12 @@ import { logBackgroundError } from '../utils/logging.js';
 import { watchState } from './accountStore.js';
 import { startRatingModelUpdates } from './ratingModels.js';
 import { createServerSync } from './serverSync.js';
-import { createSnapshotResolver } from './snapshotResolver.js';
 
 /** Decides when each piece of background work runs, until `context.signal` is aborted. */
 export function startBackgroundSync(context, { actions, onAccountDeleted }) {
     const { store, services, connection, writeQueue, forecastCache, signal } = context;
     const serverSync = createServerSync(context, { onAccountDeleted });
-    const resolvePendingSnapshots = createSnapshotResolver(context);
+    const { resolvePendingSnapshots } = context.snapshotResolver;
 
     function syncDeviceSettings() {
         if (store.getState().user) {
@@ -34,7 +33,7 @@ export function startBackgroundSync(context, { actions, onAccountDeleted }) {
     function handleMinuteTick() {
         store.setState({ nowMs: services.clock.getNowMs() });
         if (connection.isOnline()) {
-            forecastCache.refreshStaleForecasts();
+            forecastCache.refreshDueForecasts();
         }
     }
 

@@ -1,3 +1,5 @@
+import { AppError, ERROR_REASONS } from '@swellback/domain';
+import pTimeout from 'p-timeout';
 import { logBackgroundError } from '../utils/logging.js';
 
 /** How long the server may stay silent before the app presents itself as offline. */
@@ -5,6 +7,16 @@ export const OFFLINE_DELAY_MS = 8_000;
 
 const FIRST_RESPONSE_TIMEOUT_MS = 8_000;
 const MAX_RESPONSE_TIMEOUT_MS = 60_000;
+export const REQUEST_TIMEOUT_MS = 30_000;
+
+/** Rejects when a Firestore request stays unanswered. The request itself is not cancelled. */
+export function waitForResponse(requestPromise, requestName) {
+    const message = `${requestName} was not answered within ${REQUEST_TIMEOUT_MS} ms`;
+    return pTimeout(requestPromise, {
+        milliseconds: REQUEST_TIMEOUT_MS,
+        message: new AppError(ERROR_REASONS.unreachable, message),
+    });
+}
 
 /**
  * Maintains `connectionStatus`. Only a response from Firestore makes it 'online', because a phone
@@ -34,7 +46,15 @@ export function createConnection({ store, database, signal }) {
         retryConnection: () => getStatus() !== 'online' && resetConnection(),
         isOnline: () => getStatus() === 'online' && !signal.aborted,
         reportResponse: () => setStatus('online'),
-        reportNoNetwork: () => setStatus('offline'),
+
+        reportNoNetwork() {
+            // A listener that never noticed the outage would have no recovery to report.
+            const needsReset = getStatus() === 'online';
+            setStatus('offline');
+            if (needsReset) {
+                resetConnection();
+            }
+        },
 
         reportDisconnect() {
             if (getStatus() === 'online') {

@@ -1,7 +1,11 @@
 import isEqual from 'lodash/isEqual.js';
 import { logBackgroundError } from '../utils/logging.js';
+import { getKeyKind } from './persistedSchema.js';
 
 export const COLLECTION_NAMES = ['users', 'spots', 'alertRules', 'alertEvents', 'sessions'];
+
+/** The collections that `hasSynced` covers. */
+export const LOG_COLLECTION_NAMES = ['spots', 'sessions'];
 
 const INITIAL_SYNC_STATE = { sessionCursorMs: 0, hasSynced: false };
 
@@ -17,11 +21,12 @@ export function createDocumentCache({ accountStorage, valuesByKind, corruptKeys 
     const collections = Object.fromEntries(COLLECTION_NAMES.map((name) => [name, new Map()]));
     const shards = {};
     const unsavedShardKeys = new Set(
-        corruptKeys.filter((key) => COLLECTION_NAMES.includes(key.split('/')[0])),
+        corruptKeys.filter((key) => COLLECTION_NAMES.includes(getKeyKind(key))),
     );
+    const isLogCorrupt = corruptKeys.some((key) => LOG_COLLECTION_NAMES.includes(getKeyKind(key)));
+    let [savedSyncState] = valuesByKind.syncState;
     // A corrupt shard resets the cursor, so that its documents are downloaded again.
-    let syncState =
-        (unsavedShardKeys.size === 0 && valuesByKind.syncState[0]) || INITIAL_SYNC_STATE;
+    let syncState = (!isLogCorrupt && savedSyncState) || INITIAL_SYNC_STATE;
     let lastSave = Promise.resolve();
 
     function storeDocument(collectionName, documentId, document) {
@@ -44,23 +49,40 @@ export function createDocumentCache({ accountStorage, valuesByKind, corruptKeys 
         const currentSyncState = syncState;
         unsavedShardKeys.clear();
         try {
-            if (shardKeys.length > 0) {
-                const entries = shardKeys.map((shardKey) => [shardKey, shards[shardKey] ?? {}]);
-                await accountStorage.saveValues(Object.fromEntries(entries));
-            }
+            const entries = shardKeys.map((shardKey) => [shardKey, shards[shardKey] ?? {}]);
+            await accountStorage.saveValues(Object.fromEntries(entries));
             // The cursor is written last, so it never covers a document that was not stored.
-            await accountStorage.saveValues({ syncState: currentSyncState });
+            if (currentSyncState !== savedSyncState) {
+                await accountStorage.saveValues({ syncState: currentSyncState });
+                savedSyncState = currentSyncState;
+            }
         } catch (error) {
             shardKeys.forEach((shardKey) => unsavedShardKeys.add(shardKey));
-            logBackgroundError(error);
+            throw error;
         }
     }
 
-    COLLECTION_NAMES.forEach((collectionName) => {
-        valuesByKind[collectionName].forEach((shard) => {
-            Object.keys(shard).forEach((id) => storeDocument(collectionName, id, shard[id]));
+    /** Resolves once every change so far is on the device. The next call repeats a failed save. */
+    function saveChanges() {
+        const currentSave = lastSave.then(writeUnsavedShards);
+        // This handler also lets a caller ignore the returned promise.
+        lastSave = currentSave.catch(logBackgroundError);
+        return currentSave;
+    }
+
+    function loadShard(collectionName, shard) {
+        Object.keys(shard).forEach((id) => {
+            // An interrupted save can leave a session that changed month in both shards.
+            if (collections[collectionName].has(id)) {
+                unsavedShardKeys.add(removeDocument(collectionName, id));
+            }
+            storeDocument(collectionName, id, shard[id]);
         });
-    });
+    }
+
+    COLLECTION_NAMES.forEach((name) =>
+        valuesByKind[name].forEach((shard) => loadShard(name, shard)),
+    );
 
     return {
         /** Returns a Map from document id to document. Callers must not change it. */
@@ -87,12 +109,9 @@ export function createDocumentCache({ accountStorage, valuesByKind, corruptKeys 
 
         updateSyncState(fields) {
             syncState = { ...syncState, ...fields };
+            saveChanges();
         },
 
-        /** Never rejects: the server holds these documents, and the next call tries again. */
-        saveChanges() {
-            lastSave = lastSave.then(writeUnsavedShards);
-            return lastSave;
-        },
+        saveChanges,
     };
 }

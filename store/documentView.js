@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
 import orderBy from 'lodash/orderBy.js';
 import { COLLECTION_NAMES } from './documentCache.js';
@@ -12,7 +13,7 @@ export function applyWrite(document, { operation, fields }) {
 }
 
 /** Publishes the cached documents, with the pending writes applied over them, to `store`. */
-export function createDocumentView({ store, documentCache }) {
+export function createDocumentView({ store, documentCache, signal }) {
     const visibleCollections = Object.fromEntries(
         COLLECTION_NAMES.map((name) => [name, new Map()]),
     );
@@ -42,18 +43,17 @@ export function createDocumentView({ store, documentCache }) {
             .pendingWrites.filter((write) => write.collectionName === collectionName);
     }
 
+    /** Includes the visible ids, so that a document that has left the cache is hidden. */
     function listDocumentIds(collectionName) {
-        const pendingIds = listPendingWrites(collectionName).map((write) => write.documentId);
-        return [...new Set([...documentCache.getCollection(collectionName).keys(), ...pendingIds])];
+        return new Set([
+            ...documentCache.getCollection(collectionName).keys(),
+            ...visibleCollections[collectionName].keys(),
+            ...listPendingWrites(collectionName).map((write) => write.documentId),
+        ]);
     }
 
-    function computeVisibleDocument(collectionName, documentId, pendingWrites) {
-        const document = pendingWrites
-            .filter((write) => write.documentId === documentId)
-            .reduce(
-                applyWrite,
-                documentCache.getCollection(collectionName).get(documentId) ?? null,
-            );
+    function computeVisibleDocument(cachedDocument = null, pendingWrites = []) {
+        const document = pendingWrites.reduce(applyWrite, cachedDocument);
         // Listeners are independent, so a document can arrive before its spot or outlast it.
         const isOrphan = document?.spotId && !visibleCollections.spots.has(document.spotId);
         return isOrphan ? null : document;
@@ -61,18 +61,23 @@ export function createDocumentView({ store, documentCache }) {
 
     /** Recomputes the documents and returns the part of the state that changed. */
     function updateVisibleDocuments(collectionName, documentIds = listDocumentIds(collectionName)) {
+        const cachedDocuments = documentCache.getCollection(collectionName);
         const visibleDocuments = visibleCollections[collectionName];
-        const pendingWrites = listPendingWrites(collectionName);
-        const changes = documentIds
-            .map((id) => ({
-                id,
-                oldDocument: visibleDocuments.get(id) ?? null,
-                newDocument: computeVisibleDocument(collectionName, id, pendingWrites),
-            }))
-            .filter(({ oldDocument, newDocument }) => !isEqual(oldDocument, newDocument));
-        changes.forEach(({ id, newDocument }) =>
-            newDocument ? visibleDocuments.set(id, newDocument) : visibleDocuments.delete(id),
-        );
+        const writesById = groupBy(listPendingWrites(collectionName), 'documentId');
+        const changes = [];
+        documentIds.forEach((id) => {
+            const oldDocument = visibleDocuments.get(id) ?? null;
+            const newDocument = computeVisibleDocument(cachedDocuments.get(id), writesById[id]);
+            if (isEqual(oldDocument, newDocument)) {
+                return;
+            }
+            changes.push({ oldDocument, newDocument });
+            if (newDocument) {
+                visibleDocuments.set(id, newDocument);
+            } else {
+                visibleDocuments.delete(id);
+            }
+        });
         return changes.length > 0 ? stateBuilders[collectionName](changes) : {};
     }
 
@@ -105,6 +110,10 @@ export function createDocumentView({ store, documentCache }) {
 
         /** Caches and publishes documents that the server has confirmed; null deletes. */
         confirmDocuments(collectionName, documentsById) {
+            // A late response must not write to the storage of a closed or erased account.
+            if (signal.aborted) {
+                return;
+            }
             const changedIds = documentCache.setDocuments(collectionName, documentsById);
             if (changedIds.length === 0) {
                 return;

@@ -1,6 +1,9 @@
-import { getLocalDateTime, isForecastFresh } from '@swellback/domain';
+import { getLocalDateTime, isForecastFresh, MINUTE_MS } from '@swellback/domain';
 import omit from 'lodash/omit.js';
 import { logBackgroundError } from '../utils/logging.js';
+
+const MAX_RETRY_DELAY_MS = 30 * MINUTE_MS;
+const INITIAL_BACKOFF = { dueAtMs: 0, delayMs: MINUTE_MS };
 
 const getStorageKey = (spotId) => `forecast/${spotId}`;
 const getLocationKey = (spot) => `${spot.id}@${spot.lat},${spot.lon}`;
@@ -8,6 +11,7 @@ const getLocationKey = (spot) => `${spot.id}@${spot.lat},${spot.lon}`;
 /** Fetches forecasts and keeps the latest one for each spot on the device. */
 export function createForecastCache({ store, services, accountStorage, documentView, signal }) {
     const requestsByLocationKey = new Map();
+    const backoffsBySpotId = new Map();
 
     function isCurrentLocation({ spotId, locationKey }) {
         const spot = documentView.getDocument('spots', spotId);
@@ -38,7 +42,9 @@ export function createForecastCache({ store, services, accountStorage, documentV
             }
         } catch (error) {
             logBackgroundError(error);
-            setHasFailed(spotId, true);
+            if (isCurrentLocation({ spotId, locationKey })) {
+                setHasFailed(spotId, true);
+            }
         }
         requestsByLocationKey.delete(locationKey);
     }
@@ -65,8 +71,26 @@ export function createForecastCache({ store, services, accountStorage, documentV
         );
     }
 
+    /** Also backs off after a success that stays stale, as it does when the device clock is ahead. */
+    function refreshWithBackoff(spot) {
+        const nowMs = services.clock.getNowMs();
+        const { dueAtMs, delayMs } = backoffsBySpotId.get(spot.id) ?? INITIAL_BACKOFF;
+        if (!needsRefresh(spot)) {
+            backoffsBySpotId.delete(spot.id);
+        } else if (nowMs >= dueAtMs) {
+            backoffsBySpotId.set(spot.id, {
+                dueAtMs: nowMs + delayMs,
+                delayMs: Math.min(delayMs * 2, MAX_RETRY_DELAY_MS),
+            });
+            refreshForecast(spot);
+        }
+    }
+
     return {
         refreshForecast,
+
+        /** The periodic form of refreshStaleForecasts. */
+        refreshDueForecasts: () => store.getState().spots.forEach(refreshWithBackoff),
 
         refreshStaleForecasts() {
             store.getState().spots.filter(needsRefresh).forEach(refreshForecast);

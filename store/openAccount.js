@@ -10,7 +10,9 @@ import { createDocumentView } from './documentView.js';
 import { createForecastCache } from './forecastCache.js';
 import { createImportActions } from './importActions.js';
 import { createPlanActions } from './planActions.js';
+import { listUnreadableWrites } from './refusedWrites.js';
 import { createSessionActions } from './sessionActions.js';
+import { createSnapshotResolver } from './snapshotResolver.js';
 import { createSpotActions } from './spotActions.js';
 import { createUserActions } from './userActions.js';
 import { createWriteQueue } from './writeQueue.js';
@@ -28,10 +30,10 @@ async function loadContext({ uid, services, signal }) {
     store.setState({
         hasSynced: documentCache.getSyncState().hasSynced,
         pendingWrites: sortBy(valuesByKind.pendingWrite, 'sequenceNumber'),
-        refusedWrites: valuesByKind.refusedWrite,
+        refusedWrites: [...valuesByKind.refusedWrite, ...listUnreadableWrites(corruptKeys)],
         forecastsBySpotId: keyBy(valuesByKind.forecast, 'spotId'),
     });
-    const documentView = createDocumentView({ store, documentCache });
+    const documentView = createDocumentView({ store, documentCache, signal });
     documentView.publishAll();
 
     const connection = createConnection({ store, database: services.database, signal });
@@ -47,7 +49,8 @@ async function loadContext({ uid, services, signal }) {
     };
     return {
         ...parts,
-        writeQueue: createWriteQueue(parts),
+        writeQueue: createWriteQueue(parts, corruptKeys),
+        snapshotResolver: createSnapshotResolver(parts),
         forecastCache: createForecastCache(parts),
     };
 }
@@ -63,6 +66,7 @@ export async function openAccount({ uid, services, profile, onAccountDeleted }) 
         context.documentView.confirmDocuments('users', { [uid]: profile.user });
     }
     if (profile?.isNewUser) {
+        context.documentCache.updateSyncState({ hasSynced: true });
         context.store.setState({ hasSynced: true });
     }
 
@@ -87,7 +91,8 @@ export async function openAccount({ uid, services, profile, onAccountDeleted }) 
         /** Stops the background work. The device keeps the account's data. */
         stopSync: () => controller.abort(),
         async eraseDeviceData() {
-            await context.documentCache.saveChanges();
+            // A save in progress must not finish after the removal.
+            await Promise.allSettled([context.documentCache.saveChanges()]);
             await context.accountStorage.removeAll();
         },
     };

@@ -6,14 +6,23 @@ import { z } from 'zod';
 
 export const STORAGE_VERSION = 1;
 
+export const getKeyKind = (key) => key.split('/')[0];
+
 const createRecordSchema = (fields) => z.record(z.string(), z.object(fields));
 
-const writeSchema = z.object({
+const SESSION_FIELDS = { spotId: z.string(), startAt: z.string(), rating: z.number() };
+
+const WRITE_FIELDS = {
     sequenceNumber: z.int(),
     collectionName: z.enum(['users', 'spots', 'sessions', 'alertRules']),
     documentId: z.string(),
-    operation: z.enum(['create', 'update', 'delete']),
-});
+};
+
+const writeSchema = z.discriminatedUnion('operation', [
+    z.object({ ...WRITE_FIELDS, operation: z.literal('create'), fields: z.object(SESSION_FIELDS) }),
+    z.object({ ...WRITE_FIELDS, operation: z.literal('update'), fields: z.object({}) }),
+    z.object({ ...WRITE_FIELDS, operation: z.literal('delete') }),
+]);
 
 export const SCHEMAS_BY_KIND = {
     users: createRecordSchema({ units: unitsSchema, activeSpotIds: z.array(z.string()) }),
@@ -21,7 +30,7 @@ export const SCHEMAS_BY_KIND = {
     alertRules: createRecordSchema({ minScore: z.number() }),
     alertEvents: createRecordSchema({ forecastHour: z.string() }),
     /** One key per UTC month of `startAt`. */
-    sessions: createRecordSchema({ spotId: z.string(), startAt: z.string(), rating: z.number() }),
+    sessions: createRecordSchema(SESSION_FIELDS),
     syncState: z.object({ sessionCursorMs: z.number(), hasSynced: z.boolean() }),
     /** One key per spot. */
     forecast: z.object({

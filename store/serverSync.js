@@ -1,7 +1,8 @@
 import difference from 'lodash/difference.js';
 import { logBackgroundError } from '../utils/logging.js';
 import { createBackgroundTask } from './backgroundTask.js';
-import { COLLECTION_NAMES } from './documentCache.js';
+import { waitForResponse } from './connection.js';
+import { COLLECTION_NAMES, LOG_COLLECTION_NAMES } from './documentCache.js';
 
 /** A write's server timestamp precedes its commit, so the cursor overlaps the previous sync. */
 const CURSOR_OVERLAP_MS = 10_000;
@@ -12,6 +13,11 @@ export function createServerSync(context, { onAccountDeleted }) {
     const { uid, store, services, documentCache, documentView, connection, signal } = context;
     const cancelFunctions = {};
     const syncedCollectionNames = new Set();
+    /** The lower bound of the session listener; at 0 it covers the whole log. */
+    let sessionsAfterMs = Math.max(
+        0,
+        documentCache.getSyncState().sessionCursorMs - CURSOR_OVERLAP_MS,
+    );
     signal.addEventListener('abort', () =>
         Object.values(cancelFunctions).forEach((cancel) => cancel()),
     );
@@ -26,23 +32,22 @@ export function createServerSync(context, { onAccountDeleted }) {
         const { sessionCursorMs, hasSynced } = documentCache.getSyncState();
         if (collectionName === 'sessions' && latestUpdateMs > sessionCursorMs) {
             documentCache.updateSyncState({ sessionCursorMs: latestUpdateMs });
-            documentCache.saveChanges();
         }
         syncedCollectionNames.add(collectionName);
-        if (!hasSynced && ['spots', 'sessions'].every((name) => syncedCollectionNames.has(name))) {
+        if (!hasSynced && LOG_COLLECTION_NAMES.every((name) => syncedCollectionNames.has(name))) {
             documentCache.updateSyncState({ hasSynced: true });
-            documentCache.saveChanges();
             store.setState({ hasSynced: true });
         }
     }
 
-    function subscribeToCollection(collectionName, updatedAfterMs) {
+    function subscribeToCollection(collectionName) {
+        const updatedAfterMs = collectionName === 'sessions' ? sessionsAfterMs : 0;
         // Replaying a write needs current sessions, so their listener decides the connection status.
         const reportsConnection = collectionName === 'sessions';
         let isFirstResult = true;
 
         const onChange = ({ documentsById, latestUpdateMs, getAllIds }) => {
-            if (collectionName === 'users' && !documentsById[uid]) {
+            if (collectionName === 'users' && documentsById[uid] === null) {
                 onAccountDeleted();
                 return;
             }
@@ -60,7 +65,7 @@ export function createServerSync(context, { onAccountDeleted }) {
             logBackgroundError(error);
             onDisconnect();
             const resubscribeTimer = setTimeout(
-                () => subscribeToCollection(collectionName, updatedAfterMs),
+                () => subscribeToCollection(collectionName),
                 RESUBSCRIBE_DELAY_MS,
             );
             cancelFunctions[collectionName] = () => clearTimeout(resubscribeTimer);
@@ -73,31 +78,39 @@ export function createServerSync(context, { onAccountDeleted }) {
         );
     }
 
-    return {
-        startListening() {
-            const { sessionCursorMs } = documentCache.getSyncState();
-            const updatedAfterMs = Math.max(0, sessionCursorMs - CURSOR_OVERLAP_MS);
-            COLLECTION_NAMES.forEach((name) =>
-                subscribeToCollection(name, name === 'sessions' ? updatedAfterMs : 0),
-            );
-        },
+    const isIdle = () => connection.isOnline() && store.getState().pendingWrites.length === 0;
 
-        /**
-         * The cursor query cannot report an older session that another device deleted. A count
-         * reveals it for one read per 1,000 sessions, and only then is the whole log downloaded.
-         */
-        verifySessionCount: createBackgroundTask(async () => {
-            const isIdle = () =>
-                connection.isOnline() && store.getState().pendingWrites.length === 0;
-            if (!isIdle()) {
-                return;
-            }
-            const { sessions } = store.getState();
-            const serverCount = await services.database.countSessions(uid);
-            const isComparable = isIdle() && store.getState().sessions.length === sessions.length;
-            if (isComparable && serverCount !== documentCache.getCollection('sessions').size) {
-                subscribeToCollection('sessions', 0);
-            }
-        }, signal),
+    /**
+     * The cursor query cannot report an older session that another device deleted. A count
+     * reveals it for one read per 1,000 sessions, and only then is the whole log downloaded.
+     */
+    const verifySessionCount = createBackgroundTask(async () => {
+        if (sessionsAfterMs === 0 || !isIdle()) {
+            return;
+        }
+        const cachedSessions = documentCache.getCollection('sessions');
+        const cachedCount = cachedSessions.size;
+        const serverCount = await waitForResponse(
+            services.database.countSessions(uid),
+            'countSessions',
+        );
+        if (!isIdle()) {
+            return;
+        }
+        if (cachedSessions.size !== cachedCount) {
+            // The failure schedules another count with backoff, which also suits a running import.
+            throw new Error(
+                `The cache went from ${cachedCount} to ${cachedSessions.size} sessions during countSessions`,
+            );
+        }
+        if (serverCount !== cachedCount) {
+            sessionsAfterMs = 0;
+            subscribeToCollection('sessions');
+        }
+    }, signal);
+
+    return {
+        startListening: () => COLLECTION_NAMES.forEach(subscribeToCollection),
+        verifySessionCount,
     };
 }

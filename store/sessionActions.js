@@ -15,7 +15,14 @@ export function buildNewSession({ id, uid, values, nowMs }) {
     return { id, uid, ...values, ...PENDING_SNAPSHOT, createdAt: formatIsoTime(nowMs) };
 }
 
-export function createSessionActions({ uid, store, services, connection, writeQueue }) {
+export function createSessionActions({
+    uid,
+    store,
+    services,
+    connection,
+    writeQueue,
+    snapshotResolver,
+}) {
     const enqueueSessionWrite = (documentId, write) =>
         writeQueue.enqueueWrite({ collectionName: 'sessions', documentId, ...write });
 
@@ -78,5 +85,9 @@ export function createSessionActions({ uid, store, services, connection, writeQu
 
         retrySnapshot: (sessionId) =>
             enqueueSessionWrite(sessionId, { operation: 'update', fields: PENDING_SNAPSHOT }),
+
+        /** Retries every failed snapshot. Needs a connection. */
+        retryFailedSnapshots: () =>
+            snapshotResolver.runWhilePaused(snapshotResolver.resetFailedSnapshots),
     };
 }

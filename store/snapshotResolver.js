@@ -1,84 +1,141 @@
 import { ERROR_REASONS, getMidpointHour, MAX_SNAPSHOTS_PER_CALL } from '@swellback/domain';
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
+import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
-import pTimeout from 'p-timeout';
 import { createBackgroundTask } from './backgroundTask.js';
+import { waitForResponse } from './connection.js';
 
 const CONCURRENT_REQUEST_COUNT = 3;
 const SESSIONS_PER_TRANSACTION = 50;
-const TRANSACTION_TIMEOUT_MS = 30_000;
+
+const getBatchKey = (session) => `${session.spotId}/${session.startAt.slice(0, 7)}`;
 
 /**
  * Fetches the conditions of synced sessions whose snapshot is pending, newest first, with one
  * request per spot and month. The work is derived from the sessions, so it resumes after a restart
- * and needs no entry in the write queue. Returns the function that requests a run.
+ * and needs no entry in the write queue.
  */
 export function createSnapshotResolver({ store, services, documentView, connection, signal }) {
-    function findNextBatches() {
+    const failureCountsByBatchKey = new Map();
+    let pauseCount = 0;
+
+    const getFailureCount = (batchKey) => failureCountsByBatchKey.get(batchKey) ?? 0;
+
+    function listSyncedSessions(snapshotState) {
         const { sessions, pendingWrites } = store.getState();
         const unsyncedIds = new Set(pendingWrites.map((write) => write.documentId));
-        const pendingSessions = sessions.filter(
-            (session) => session.snapshotState === 'pending' && !unsyncedIds.has(session.id),
+        return sessions.filter(
+            (session) => session.snapshotState === snapshotState && !unsyncedIds.has(session.id),
         );
-        const getBatchKey = (session) => `${session.spotId}/${session.startAt.slice(0, 7)}`;
-        return Object.values(groupBy(pendingSessions, getBatchKey))
+    }
+
+    /** Batches that have failed come last, so that they cannot starve the others. */
+    function findNextBatches(errorsByBatchKey) {
+        const batchesByKey = groupBy(listSyncedSessions('pending'), getBatchKey);
+        const batchKeys = Object.keys(batchesByKey).filter((key) => !errorsByBatchKey.has(key));
+        return sortBy(batchKeys, getFailureCount)
             .slice(0, CONCURRENT_REQUEST_COUNT)
-            .map((batch) => batch.slice(0, MAX_SNAPSHOTS_PER_CALL));
+            .map((batchKey) => batchesByKey[batchKey].slice(0, MAX_SNAPSHOTS_PER_CALL));
     }
 
-    /** Resolves to a Map from time to snapshot, with null where conditions are unavailable. */
-    async function fetchSnapshots(spotId, times) {
-        try {
-            const { snapshots } = await services.callables.getSnapshots({ spotId, times });
-            return new Map(times.map((time, index) => [time, snapshots[index]]));
-        } catch (error) {
-            if (error.reason === ERROR_REASONS.conditionsUnavailable) {
-                return new Map(times.map((time) => [time, null]));
-            }
-            throw error;
-        }
-    }
-
-    async function storeSnapshots(sessions, snapshotsByTime) {
-        // Compared inside the transaction, so a response for an old spot or time is dropped.
-        const getFields = (serverSession) => {
-            const time = getMidpointHour(serverSession);
-            const isCurrent =
-                serverSession.snapshotState === 'pending' &&
-                serverSession.spotId === sessions[0].spotId &&
-                snapshotsByTime.has(time);
-            const snapshot = snapshotsByTime.get(time);
-            return isCurrent ? { snapshot, snapshotState: snapshot ? 'ready' : 'failed' } : null;
-        };
-        const sessionIds = sessions.map((session) => session.id);
-        const results = await pTimeout(services.database.updateSessions(sessionIds, getFields), {
-            milliseconds: TRANSACTION_TIMEOUT_MS,
-        });
-        // A session that changed meanwhile is left to the listener, whose data is newer.
-        const entries = sessions
-            .map((session, index) => [session.id, results[index]])
-            .filter(([id], index) => documentView.getDocument('sessions', id) === sessions[index]);
-        if (!signal.aborted) {
+    /** Updates each session with `getFields(serverSession)` unless that returns null. */
+    async function updateSessions(allSessions, getFields) {
+        for (const sessions of chunk(allSessions, SESSIONS_PER_TRANSACTION)) {
+            const sessionIds = sessions.map((session) => session.id);
+            const results = await waitForResponse(
+                services.database.updateSessions(sessionIds, getFields),
+                'updateSessions',
+            );
+            // A session that changed meanwhile is left to the listener, whose data is newer.
+            const entries = sessionIds
+                .map((id, index) => [id, results[index]])
+                .filter(
+                    ([id], index) => documentView.getDocument('sessions', id) === sessions[index],
+                );
             documentView.confirmDocuments('sessions', Object.fromEntries(entries));
         }
     }
 
     async function resolveBatch(sessions) {
+        const [{ spotId }] = sessions;
         const times = uniq(sessions.map(getMidpointHour));
-        const snapshotsByTime = await fetchSnapshots(sessions[0].spotId, times);
-        for (const sessionChunk of chunk(sessions, SESSIONS_PER_TRANSACTION)) {
-            await storeSnapshots(sessionChunk, snapshotsByTime);
+
+        const storeSnapshots = (snapshots) =>
+            // Compared inside the transaction, so a response for an old spot or time is dropped.
+            updateSessions(sessions, (serverSession) => {
+                const timeIndex = times.indexOf(getMidpointHour(serverSession));
+                const isCurrent =
+                    serverSession.snapshotState === 'pending' &&
+                    serverSession.spotId === spotId &&
+                    timeIndex >= 0;
+                const snapshot = snapshots[timeIndex];
+                return isCurrent
+                    ? { snapshot, snapshotState: snapshot ? 'ready' : 'failed' }
+                    : null;
+            });
+
+        try {
+            const { snapshots } = await services.callables.getSnapshots({ spotId, times });
+            await storeSnapshots(snapshots);
+        } catch (error) {
+            if (error.reason === ERROR_REASONS.conditionsUnavailable) {
+                await storeSnapshots(times.map(() => null));
+            }
+            throw error;
         }
     }
 
-    return createBackgroundTask(async () => {
-        while (connection.isOnline()) {
-            const batches = findNextBatches();
-            if (batches.length === 0) {
-                return;
-            }
-            await Promise.all(batches.map(resolveBatch));
+    /** Resolves to whether the batch succeeded, and records a failure in `errorsByBatchKey`. */
+    async function attemptBatch(sessions, errorsByBatchKey) {
+        const batchKey = getBatchKey(sessions[0]);
+        try {
+            await resolveBatch(sessions);
+            failureCountsByBatchKey.delete(batchKey);
+            return true;
+        } catch (error) {
+            failureCountsByBatchKey.set(batchKey, getFailureCount(batchKey) + 1);
+            errorsByBatchKey.set(batchKey, error);
+            return false;
+        }
+    }
+
+    const resolvePendingSnapshots = createBackgroundTask(async () => {
+        const errorsByBatchKey = new Map();
+        // A round without one success suggests an outage, so the rest wait for the backoff.
+        let hasProgress = true;
+        while (hasProgress && pauseCount === 0 && connection.isOnline()) {
+            const results = await Promise.all(
+                findNextBatches(errorsByBatchKey).map((batch) =>
+                    attemptBatch(batch, errorsByBatchKey),
+                ),
+            );
+            hasProgress = results.includes(true);
+        }
+        const [firstError] = errorsByBatchKey.values();
+        if (firstError) {
+            throw firstError;
         }
     }, signal);
+
+    return {
+        resolvePendingSnapshots,
+
+        /** Starts no request until `runTask` settles, and resolves to its result. */
+        async runWhilePaused(runTask) {
+            pauseCount += 1;
+            try {
+                return await runTask();
+            } finally {
+                pauseCount -= 1;
+                resolvePendingSnapshots();
+            }
+        },
+
+        /** Makes every failed snapshot pending again. Bypasses the write queue. */
+        resetFailedSnapshots: () =>
+            updateSessions(listSyncedSessions('failed'), ({ snapshotState }) =>
+                snapshotState === 'failed' ? { snapshotState: 'pending' } : null,
+            ),
+    };
 }
