@@ -41,6 +41,8 @@ export function createAppConfig(assetDirectory) {
         },
         android: {
             package: APPLICATION_ID,
+            // A backup would hold the sign-in token, and replay old pending writes when restored.
+            allowBackup: false,
             googleServicesFile: env.GOOGLE_SERVICES_FILE || undefined,
             adaptiveIcon: {
                 foregroundImage: `${assetDirectory}/adaptive-icon.png`,
@@ -49,7 +51,9 @@ export function createAppConfig(assetDirectory) {
             },
             blockedPermissions: [
                 'android.permission.ACCESS_FINE_LOCATION',
+                'android.permission.ACCESS_WIFI_STATE',
                 'android.permission.READ_EXTERNAL_STORAGE',
+                'android.permission.RECEIVE_BOOT_COMPLETED',
                 'android.permission.SYSTEM_ALERT_WINDOW',
                 'android.permission.WRITE_EXTERNAL_STORAGE',
             ],

@@ -25,6 +25,7 @@ const AndroidPicker = ({ mode, value, uses24HourClock, onConfirm, onCancel }) =>
             is24Hour: uses24HourClock,
             onValueChange: (event, date) => onConfirm(convertFromPickerDate(date, mode)),
             onDismiss: onCancel,
+            onError: onCancel,
         }),
     );
     useEffect(() => {

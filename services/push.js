@@ -1,8 +1,28 @@
 import * as Notifications from 'expo-notifications';
+import pTimeout from 'p-timeout';
 import { Platform } from 'react-native';
 
 /** Also named in app.config.js, as the channel of a push that specifies none. */
 const ALERT_CHANNEL_ID = 'surf-alerts';
+
+/** iOS leaves a token request unanswered for as long as APNs is unreachable. */
+const TOKEN_TIMEOUT_MS = 10_000;
+
+/**
+ * On Android a request can pause the activity even when the permission is already granted. The app
+ * registers on each return to the foreground, so an unconditional request could loop.
+ */
+async function requestPermissionIfNeeded() {
+    const { granted } = await Notifications.getPermissionsAsync();
+    return granted || (await Notifications.requestPermissionsAsync()).granted;
+}
+
+async function getDeviceToken() {
+    const token = await pTimeout(Notifications.getDevicePushTokenAsync(), {
+        milliseconds: TOKEN_TIMEOUT_MS,
+    });
+    return token.data;
+}
 
 /** The phone's half of PushService; `send` belongs to the server. */
 export function createPushService() {
@@ -35,8 +55,7 @@ export function createPushService() {
                     importance: Notifications.AndroidImportance.HIGH,
                 });
             }
-            const { granted } = await Notifications.requestPermissionsAsync();
-            return granted ? (await Notifications.getDevicePushTokenAsync()).data : null;
+            return (await requestPermissionIfNeeded()) ? getDeviceToken() : null;
         },
 
         unregister: () => Notifications.unregisterForNotificationsAsync(),
@@ -45,7 +64,11 @@ export function createPushService() {
         onReceive(listener) {
             const handleResponse = (response) => {
                 Notifications.clearLastNotificationResponse();
-                listener(response.notification.request.content.data);
+                const { data } = response.notification.request.content;
+                // A push without a spot, such as a console's test message, only opens the app.
+                if (data?.spotId) {
+                    listener(data);
+                }
             };
             const launchResponse = Notifications.getLastNotificationResponse();
             if (launchResponse) {

@@ -20,6 +20,7 @@ function convertToMapRegion(region) {
 export const NativeSpotMap = ({ region, pin, onPressPoint, children }) => {
     const { colors, isDark } = useTheme();
     const mapRef = useRef(null);
+    const [initialRegion] = useState(region);
     const [isMapReady, setIsMapReady] = useState(false);
     const [pinPosition, setPinPosition] = useState(null);
 
@@ -34,10 +35,11 @@ export const NativeSpotMap = ({ region, pin, onPressPoint, children }) => {
     useEffect(updatePinPosition, [updatePinPosition]);
 
     useEffect(() => {
-        if (isMapReady) {
+        // Android's animateToRegion throws on a map that has no size yet; initialRegion waits.
+        if (isMapReady && region !== initialRegion) {
             mapRef.current.animateToRegion(convertToMapRegion(region));
         }
-    }, [region, isMapReady]);
+    }, [region, initialRegion, isMapReady]);
 
     const handlePress = ({ nativeEvent: { coordinate } }) =>
         onPressPoint({ lat: coordinate.latitude, lon: coordinate.longitude });
@@ -49,7 +51,7 @@ export const NativeSpotMap = ({ region, pin, onPressPoint, children }) => {
                 testID="spot-map"
                 // Android always uses Google Maps; iOS falls back to Apple's without a key.
                 provider={Constants.expoConfig.extra.hasIosMapsKey ? PROVIDER_GOOGLE : undefined}
-                initialRegion={convertToMapRegion(region)}
+                initialRegion={convertToMapRegion(initialRegion)}
                 userInterfaceStyle={isDark ? 'dark' : 'light'}
                 // The dial's bearings assume that north is up.
                 rotateEnabled={false}
