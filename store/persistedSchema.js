@@ -2,6 +2,7 @@
 // checks the fields that the app cannot start without. A change of shape needs a new
 // STORAGE_VERSION and a migration.
 import { unitsSchema } from '@swellback/domain';
+import isPlainObject from 'lodash/isPlainObject.js';
 import { z } from 'zod';
 
 export const STORAGE_VERSION = 1;
@@ -10,7 +11,14 @@ export const getKeyKind = (key) => key.split('/')[0];
 
 const createRecordSchema = (fields) => z.record(z.string(), z.object(fields));
 
-const SESSION_FIELDS = { spotId: z.string(), startAt: z.string(), rating: z.number() };
+/** A plain check, because z.object copies each session, which slows start-up with a long log. */
+function isSession(value) {
+    return (
+        typeof value?.spotId === 'string' &&
+        typeof value.startAt === 'string' &&
+        typeof value.rating === 'number'
+    );
+}
 
 const WRITE_FIELDS = {
     sequenceNumber: z.int(),
@@ -19,7 +27,7 @@ const WRITE_FIELDS = {
 };
 
 const writeSchema = z.discriminatedUnion('operation', [
-    z.object({ ...WRITE_FIELDS, operation: z.literal('create'), fields: z.object(SESSION_FIELDS) }),
+    z.object({ ...WRITE_FIELDS, operation: z.literal('create'), fields: z.custom(isSession) }),
     z.object({ ...WRITE_FIELDS, operation: z.literal('update'), fields: z.object({}) }),
     z.object({ ...WRITE_FIELDS, operation: z.literal('delete') }),
 ]);
@@ -30,7 +38,7 @@ export const SCHEMAS_BY_KIND = {
     alertRules: createRecordSchema({ minScore: z.number() }),
     alertEvents: createRecordSchema({ forecastHour: z.string() }),
     /** One key per UTC month of `startAt`. */
-    sessions: createRecordSchema(SESSION_FIELDS),
+    sessions: z.custom((shard) => isPlainObject(shard) && Object.values(shard).every(isSession)),
     syncState: z.object({ sessionCursorMs: z.number(), hasSynced: z.boolean() }),
     /** One key per spot. */
     forecast: z.object({

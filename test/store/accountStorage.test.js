@@ -69,6 +69,17 @@ describe('corrupt storage', () => {
         expect(device.getState()).toMatchObject({ sessions: [{ id: 'new' }], hasSynced: false });
     });
 
+    test('a session that an interrupted save left in two months is deleted from both', async () => {
+        const [session] = device.getState().sessions;
+        const movedSession = { ...session, startAt: '2025-09-01T07:00:00.000Z' };
+        corruptValue('sessions/2025-09', JSON.stringify({ [session.id]: movedSession }));
+        await device.restartApp();
+        await device.getActions().deleteSession(session.id);
+        await advanceTime();
+        await restartOffline(device);
+        expect(getSession(device, session.id)).toBeNull();
+    });
+
     test('corrupt alert rules do not mark the log as incomplete', async () => {
         corruptValue('alertRules');
         await restartOffline(device);
