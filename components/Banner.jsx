@@ -1,8 +1,8 @@
-import { StyleSheet } from 'react-native';
-import { applyOpacity, MIN_TOUCH_SIZE, SPACING } from '../constants/theme.js';
+import { StyleSheet, View } from 'react-native';
+import { applyOpacity, RADII, SPACING } from '../constants/theme.js';
 import { useTheme } from '../context/ThemeContext.jsx';
 import { AppText } from './AppText.jsx';
-import { Tile } from './Card.jsx';
+import { Card } from './Card.jsx';
 import { Icon } from './Icon.jsx';
 import { TONES } from './InlineMessage.jsx';
 import { Column } from './Layout.jsx';
@@ -19,14 +19,18 @@ export const Banner = ({
     const { colors } = useTheme();
     const { color } = TONES[tone];
     return (
-        <Tile
+        <Card
             label={[title, message, actionLabel].filter(Boolean).join(', ')}
             onPress={onPress}
-            style={[styles.banner, { backgroundColor: applyOpacity(colors[color], 0.12) }]}
+            style={styles.banner}
         >
-            <Icon name={icon} color={color} />
+            <View style={[styles.iconDisc, { backgroundColor: applyOpacity(colors[color], 0.14) }]}>
+                <Icon name={icon} color={color} />
+            </View>
             <Column fill>
-                <AppText variant="detailStrong">{title}</AppText>
+                <AppText variant="detailStrong" color={tone === 'neutral' ? 'textPrimary' : color}>
+                    {title}
+                </AppText>
                 {message && (
                     <AppText variant="detail" color="textMuted">
                         {message}
@@ -34,20 +38,27 @@ export const Banner = ({
                 )}
             </Column>
             {onPress && (
-                <AppText variant="detailStrong" style={styles.action}>
+                <AppText variant="detailStrong" color="accent">
                     {actionLabel}
                 </AppText>
             )}
-        </Tile>
+        </Card>
     );
 };
 
 const styles = StyleSheet.create({
     banner: {
-        minHeight: MIN_TOUCH_SIZE,
         flexDirection: 'row',
         alignItems: 'center',
-        gap: SPACING.m,
+        gap: SPACING.s,
+        paddingVertical: SPACING.s,
+        paddingLeft: SPACING.s,
     },
-    action: { textDecorationLine: 'underline' },
+    iconDisc: {
+        width: 34,
+        height: 34,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: RADII.pill,
+    },
 });

@@ -63,5 +63,5 @@ const createStyles = ({ colors, shadows }) =>
             backgroundColor: colors.surfaceVariant,
             boxShadow: 'none',
         },
-        title: { flexShrink: 1 },
+        title: { flex: 1 },
     });

@@ -17,7 +17,7 @@ import { DirectionArrow } from './DirectionArrow.jsx';
 import { Icon } from './Icon.jsx';
 import { Column, Row } from './Layout.jsx';
 import { Measurement } from './Measurement.jsx';
-import { useIsNarrowScreen } from './useIsNarrowScreen.js';
+import { useIsNarrowScreen } from './screenSize.js';
 
 const TIDE_TRENDS = {
     rising: { icon: 'trending-up', label: 'Rising' },

@@ -4,14 +4,16 @@ import { useStyles } from '../context/ThemeContext.jsx';
 import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
 import { Column } from './Layout.jsx';
+import { useIsShortScreen } from './screenSize.js';
 
 /** A picture, a sentence and, as `children`, the buttons that lead on. */
 export const EmptyState = ({ icon, title, message, children }) => {
     const styles = useStyles(createStyles);
+    const ringStyle = [styles.ring, { padding: useIsShortScreen() ? SPACING.xs : SPACING.m }];
     return (
         <Column gap="l" align="center" style={styles.container}>
-            <View style={[styles.ring, styles.outerRing]}>
-                <View style={styles.ring}>
+            <View style={[ringStyle, styles.outerRing]}>
+                <View style={ringStyle}>
                     <View style={styles.disc}>
                         <Icon name={icon} size="illustration" color="accent" />
                     </View>
@@ -34,9 +36,8 @@ export const EmptyState = ({ icon, title, message, children }) => {
 
 const createStyles = ({ colors }) =>
     StyleSheet.create({
-        container: { flexGrow: 1, justifyContent: 'center', padding: SPACING.l },
+        container: { flexGrow: 1, justifyContent: 'center', padding: SPACING.s },
         ring: {
-            padding: SPACING.m,
             borderWidth: 1.5,
             borderRadius: RADII.pill,
             borderColor: applyOpacity(colors.accent, 0.28),

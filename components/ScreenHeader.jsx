@@ -4,6 +4,11 @@ import { AppText } from './AppText.jsx';
 import { IconButton } from './IconButton.jsx';
 import { Column, Row } from './Layout.jsx';
 
+const MAX_LARGE_TITLE_LENGTH = 20;
+
+const getPushedTitleVariant = (title) =>
+    title.length > MAX_LARGE_TITLE_LENGTH ? 'cardTitle' : 'title';
+
 /** With `onBack` it is the header of a pushed screen. `action` holds an IconButton's props. */
 export const ScreenHeader = ({ overline, title, onBack, backIcon = 'chevron-back', action }) => (
     <Row gap="m" style={styles.header}>
@@ -14,7 +19,11 @@ export const ScreenHeader = ({ overline, title, onBack, backIcon = 'chevron-back
                     {overline}
                 </AppText>
             )}
-            <AppText role="heading" variant={onBack ? 'title' : 'screenTitle'} numberOfLines={1}>
+            <AppText
+                role="heading"
+                variant={onBack ? getPushedTitleVariant(title) : 'screenTitle'}
+                numberOfLines={2}
+            >
                 {title}
             </AppText>
         </Column>

@@ -3,7 +3,7 @@ import { Button } from '../../components/Button.jsx';
 import { Row } from '../../components/Layout.jsx';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen.jsx';
 import { ScreenHeader } from '../../components/ScreenHeader.jsx';
-import { useIsNarrowScreen } from '../../components/useIsNarrowScreen.js';
+import { useIsNarrowScreen } from '../../components/screenSize.js';
 import { useAccountState } from '../../context/AccountContext.js';
 import {
     selectForecast,

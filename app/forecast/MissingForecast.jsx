@@ -1,8 +1,8 @@
 import { Button } from '../../components/Button.jsx';
 import { EmptyState } from '../../components/EmptyState.jsx';
-import { SkeletonCards } from '../../components/Skeleton.jsx';
 import { useAccountState } from '../../context/AccountContext.js';
 import { selectMissingForecastCause } from '../../store/selectors.js';
+import { ForecastSkeleton } from './ForecastSkeleton.jsx';
 import { useForecastRefresh } from './useForecastRefresh.jsx';
 
 export const MISSING_FORECAST_TITLES = {
@@ -21,7 +21,7 @@ export const MissingForecast = ({ spot }) => {
     const { runAction, isBusy } = useForecastRefresh([spot]);
 
     if (cause === 'loading') {
-        return <SkeletonCards label={MISSING_FORECAST_TITLES.loading} heights={[104, 500]} />;
+        return <ForecastSkeleton label={MISSING_FORECAST_TITLES.loading} />;
     }
     return (
         <EmptyState

@@ -16,7 +16,7 @@ import { Card, Tile } from '../../components/Card.jsx';
 import { InlineMessage } from '../../components/InlineMessage.jsx';
 import { Row } from '../../components/Layout.jsx';
 import { Measurement } from '../../components/Measurement.jsx';
-import { useIsNarrowScreen } from '../../components/useIsNarrowScreen.js';
+import { useIsNarrowScreen } from '../../components/screenSize.js';
 import { SPACING } from '../../constants/theme.js';
 import { useAccountState, useUnits } from '../../context/AccountContext.js';
 import { selectSpotSessions } from '../../store/selectors.js';

@@ -34,8 +34,8 @@ export const ActiveSpotsScreen = ({ navigation }) => {
             <ScreenScrollView hasFooter>
                 <Card>
                     <AppText color="textMuted">
-                        The others keep their forecasts and history, but are locked for new sessions
-                        and alerts. You can choose once.
+                        Spots you leave out keep their forecasts and history, but are locked for new
+                        sessions and alerts. You can choose once.
                     </AppText>
                     {spots.map(({ id, name }) => (
                         <OptionRow

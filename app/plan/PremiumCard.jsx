@@ -13,7 +13,7 @@ import { useAccountState } from '../../context/AccountContext.js';
 const FEATURES = [
     { icon: 'location', text: 'As many spots as you surf' },
     { icon: 'notifications', text: 'Alerts for every one of them' },
-    { icon: 'shield-checkmark', text: 'Cancel any time and keep your log' },
+    { icon: 'shield-checkmark', text: 'Cancel any time, keep your log' },
 ];
 
 const ExpiryLine = () => {

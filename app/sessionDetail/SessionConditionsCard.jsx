@@ -19,7 +19,7 @@ import { selectIsOffline } from '../../store/selectors.js';
 import { describePendingSnapshot } from '../../utils/formatting.js';
 
 const ReadyConditions = ({ session: { snapshot }, spot }) => (
-    <Column gap="s">
+    <Column gap="m">
         <ConditionTiles snapshot={snapshot} spot={spot} />
         {snapshot.isSwellEstimated && (
             <InlineMessage message="Before October 2021 the swell is estimated from the whole sea state." />

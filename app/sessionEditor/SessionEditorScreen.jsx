@@ -23,7 +23,13 @@ export const SessionEditorScreen = ({ navigation, route }) => {
         ),
     );
 
-    if (spots.length === 0) {
+    // Once shown, the form keeps its input even if the last spot is deleted on another device.
+    const [hasShownForm, setHasShownForm] = useState(spots.length > 0);
+    if (spots.length > 0 && !hasShownForm) {
+        setHasShownForm(true);
+    }
+
+    if (!hasShownForm) {
         return (
             <MessageScreen
                 headerTitle="Log session"

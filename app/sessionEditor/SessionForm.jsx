@@ -71,6 +71,11 @@ export const SessionForm = ({ spots, session, refusedWrite, spotIdInView }) => {
                             onPress={() => form.updateSpotOrDuration({ spotId: spot.id })}
                         />
                     ))}
+                    <Chip
+                        label="New spot"
+                        icon="add"
+                        onPress={() => navigation.navigate('SpotEditor')}
+                    />
                 </ChipRow>
                 <InlineMessage tone="error" message={errors.spotId} />
                 <RatingCard

@@ -18,12 +18,13 @@ export function useSessionForm({ spots, session, refusedWrite, spotIdInView, onI
     const { clock, system } = useServices();
     const { createSession, updateSession, dismissRefusedWrite } = useAccountActions();
     const sessions = useAccountState((state) => state.sessions);
+    const deviceTimezone = useAccountState((state) => state.locale.timezone);
     // One id for every press of Save, so that a double tap cannot create a second session.
     const [sessionId] = useState(() => system.createId());
     const [isStartAutomatic, setIsStartAutomatic] = useState(!session && !refusedWrite);
 
     const findSpot = (spotId) => spots.find((spot) => spot.id === spotId);
-    const getTimezone = (spotId) => (findSpot(spotId) ?? spots[0]).timezone;
+    const getTimezone = (spotId) => findSpot(spotId)?.timezone ?? deviceTimezone;
 
     const form = useFormState(() => {
         if (refusedWrite) {

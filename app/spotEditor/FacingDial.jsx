@@ -6,11 +6,12 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { scheduleOnRN } from 'react-native-worklets';
 import { AppText } from '../../components/AppText.jsx';
 import { DirectionArrow } from '../../components/DirectionArrow.jsx';
-import { applyOpacity, MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme.js';
+import { applyOpacity, MIN_TOUCH_SIZE, RADII } from '../../constants/theme.js';
 import { useStyles } from '../../context/ThemeContext.jsx';
 import { formatBearing } from '../../utils/formatting.js';
 
 const CARDINAL_POINTS = ['N', 'E', 'S', 'W'];
+const LABEL_RADIUS_RATIO = 1.35;
 const ACCESSIBILITY_STEPS_DEG = { increment: 15, decrement: -15 };
 const ACCESSIBILITY_ACTIONS = Object.keys(ACCESSIBILITY_STEPS_DEG).map((name) => ({ name }));
 
@@ -59,7 +60,7 @@ export const FacingDial = ({ facingDeg, radius, onChange }) => {
             />
             {CARDINAL_POINTS.map((point, index) => {
                 const angle = convertToRadians(index * 90);
-                const distance = radius + SPACING.xxl;
+                const distance = radius * LABEL_RADIUS_RATIO;
                 const transform = [
                     { translateX: distance * Math.sin(angle) },
                     { translateY: -distance * Math.cos(angle) },

@@ -46,7 +46,7 @@ export const MapToolbar = ({ isSearching, onBack, onStartSearch, onSelectPlace, 
                         maxLength={MAX_PLACE_QUERY_LENGTH}
                         autoCorrect={false}
                         enterKeyHint="search"
-                        selectTextOnFocus
+                        clearButtonMode="while-editing"
                         onChangeText={setQuery}
                         onFocus={onStartSearch}
                         style={styles.searchInput}

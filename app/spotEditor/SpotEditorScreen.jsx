@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Dialog } from '../../components/Dialog.jsx';
+import { useIsShortScreen } from '../../components/screenSize.js';
 import { useAccountState } from '../../context/AccountContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useStyles } from '../../context/ThemeContext.jsx';
@@ -18,7 +19,6 @@ import { useSearchMode } from './useSearchMode.js';
 import { useSpotForm } from './useSpotForm.js';
 
 const TOOLBAR_HEIGHT = 64;
-const SHORT_SCREEN_HEIGHT = 700;
 
 /** Route parameters: `spotId` to edit a spot; optionally `newSpotId` and `suggestedName` to add one. */
 export const SpotEditorScreen = ({ navigation, route }) => {
@@ -26,7 +26,7 @@ export const SpotEditorScreen = ({ navigation, route }) => {
     const styles = useStyles(createStyles);
     const { SpotMap } = useServices();
     const toolbarBottom = useSafeAreaInsets().top + TOOLBAR_HEIGHT;
-    const dialRadius = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 58 : 92;
+    const dialRadius = useIsShortScreen() ? 58 : 92;
     // Edits are compared with the spot as it was when the screen opened.
     const [spot] = useState(useAccountState((state) => selectSpot(state, spotId)));
     const form = useSpotForm({ spot, newSpotId, suggestedName });

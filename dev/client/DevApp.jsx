@@ -2,7 +2,6 @@ import { App } from '../../app/App.jsx';
 import { createAuthService } from '../../services/auth.js';
 import { createCallables } from '../../services/callables.js';
 import { createDatabase } from '../../services/database.js';
-import { deviceServices } from '../../services/deviceServices.js';
 import { createDevClock } from '../clock.js';
 import { devOptions } from './devOptions.js';
 import { DevOverlay } from './DevOverlay.jsx';
@@ -13,10 +12,9 @@ import { fakeIdentityService } from './fakeIdentity.js';
 import { createFakePushService } from './fakePush.js';
 
 /** Returns the root component: the real app and adapters, given the emulators and the fakes. */
-export function createDevApp({ authPersistence, ...platformServices }) {
-    const emulators = connectToEmulators(authPersistence);
+export function createDevApp({ emulatorHost, authPersistence, ...platformServices }) {
+    const emulators = connectToEmulators({ host: emulatorHost, authPersistence });
     const services = {
-        ...deviceServices,
         ...platformServices,
         auth: createAuthService(emulators.auth),
         billing: createFakeBillingService(emulators.ownerFirestore),
@@ -26,7 +24,7 @@ export function createDevApp({ authPersistence, ...platformServices }) {
         identity: fakeIdentityService,
         push: createFakePushService(emulators),
         // The fake notification permission is changed in the dev panel.
-        system: { ...deviceServices.system, openSettings: async () => openDevPanel() },
+        system: { ...platformServices.system, openSettings: async () => openDevPanel() },
     };
 
     return function DevApp() {
