@@ -59,6 +59,7 @@ export function createAppConfig(assetDirectory) {
             ],
         },
         extra: {
+            hasAndroidMapsKey: Boolean(env.GOOGLE_MAPS_ANDROID_API_KEY),
             hasIosMapsKey: Boolean(env.GOOGLE_MAPS_IOS_API_KEY),
         },
         plugins: [

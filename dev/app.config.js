@@ -7,5 +7,4 @@ export default {
     name: 'Swellback Dev',
     platforms: [...config.platforms, 'web'],
     web: { output: 'single', favicon: config.icon },
-    extra: { ...config.extra, hasAndroidMapsKey: Boolean(process.env.GOOGLE_MAPS_ANDROID_API_KEY) },
 };
