@@ -1,13 +1,19 @@
-import { Screen, ScreenScrollView } from '../../components/Screen.jsx';
+import { getBestSessions } from '@swellback/domain';
+import { Button } from '../../components/Button.jsx';
+import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen.jsx';
 import { ScreenHeader } from '../../components/ScreenHeader.jsx';
 import { useAccountState } from '../../context/AccountContext.js';
-import { selectSpot } from '../../store/selectors.js';
+import { selectSpot, selectSpotSessions } from '../../store/selectors.js';
 import { DeletedSpotScreen } from '../spots/DeletedSpotScreen.jsx';
 import { AlertList } from './AlertList.jsx';
 
 /** The Alerts screen for one spot, opened from its forecast. Route parameter: `spotId`. */
 export const SpotAlertsScreen = ({ navigation, route }) => {
-    const spot = useAccountState((state) => selectSpot(state, route.params.spotId));
+    const { spotId } = route.params;
+    const spot = useAccountState((state) => selectSpot(state, spotId));
+    const sessions = useAccountState((state) => selectSpotSessions(state, spotId));
+    const needsSession = getBestSessions(sessions).length === 0;
+
     if (!spot) {
         return <DeletedSpotScreen />;
     }
@@ -18,9 +24,18 @@ export const SpotAlertsScreen = ({ navigation, route }) => {
                 title="Alerts"
                 onBack={navigation.goBack}
             />
-            <ScreenScrollView>
+            <ScreenScrollView hasFooter={needsSession}>
                 <AlertList spots={[spot]} />
             </ScreenScrollView>
+            {needsSession && (
+                <ScreenFooter>
+                    <Button
+                        label="Log your best day here"
+                        icon="create-outline"
+                        onPress={() => navigation.navigate('SessionEditor', { spotId })}
+                    />
+                </ScreenFooter>
+            )}
         </Screen>
     );
 };

@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText.jsx';
 import { Button } from '../../components/Button.jsx';
+import { Card } from '../../components/Card.jsx';
 import { Row } from '../../components/Layout.jsx';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen.jsx';
 import { ScreenHeader } from '../../components/ScreenHeader.jsx';
@@ -60,6 +62,11 @@ export const ForecastScreen = ({ navigation, route }) => {
                     />
                 ) : (
                     <MissingForecast spot={spot} />
+                )}
+                {spot.notes !== '' && (
+                    <Card title="Spot notes">
+                        <AppText selectable>{spot.notes}</AppText>
+                    </Card>
                 )}
             </ScreenScrollView>
             <ScreenFooter>

@@ -6,8 +6,8 @@ import { ScreenFooter, ScreenScrollView } from '../../components/Screen.jsx';
 
 const FEATURES = [
     { icon: 'document-text', text: 'Save your spreadsheet as CSV' },
-    { icon: 'grid', text: 'It needs a spot, a date and a rating' },
-    { icon: 'eye', text: 'You review it before anything is saved' },
+    { icon: 'grid', text: 'Include spot, date and rating' },
+    { icon: 'eye', text: 'Review it before it’s saved' },
 ];
 
 export const ImportIntroduction = ({ filePicking, fileErrorMessage }) => {

@@ -87,7 +87,7 @@ export const ImportReview = ({ text, filePicking, onImported }) => {
                         onAnswer={(answer) => updateOptions({ [question.key]: answer })}
                     />
                 ))}
-                <PlanSummaryCard plan={plan} notices={notices} />
+                {parsedFile.rows.length > 0 && <PlanSummaryCard plan={plan} notices={notices} />}
                 {spotMappings.length > 0 && (
                     <SpotMappingCard
                         spots={review.spots}

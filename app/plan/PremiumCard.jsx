@@ -5,8 +5,8 @@ import { Card } from '../../components/Card.jsx';
 import { FeatureList } from '../../components/FeatureList.jsx';
 import { Column } from '../../components/Layout.jsx';
 import { Measurement } from '../../components/Measurement.jsx';
-import { Ripples } from '../../components/Ripples.jsx';
 import { SkeletonLine } from '../../components/Skeleton.jsx';
+import { SwellLines } from '../../components/SwellLines.jsx';
 import { SPACING, TEXT_STYLES } from '../../constants/theme.js';
 import { useAccountState } from '../../context/AccountContext.js';
 
@@ -47,7 +47,7 @@ const OfferLine = ({ offerState: { status, offer } }) => {
 
 export const PremiumCard = ({ isPremium, offerState }) => (
     <Card style={styles.card}>
-        <Ripples color="accent" />
+        <SwellLines style={styles.illustration} />
         <Column gap="xs">
             <AppText variant="overline" color="accent">
                 Swellback Premium
@@ -62,5 +62,6 @@ export const PremiumCard = ({ isPremium, offerState }) => (
 );
 
 const styles = StyleSheet.create({
-    card: { gap: SPACING.l, padding: SPACING.l },
+    card: { flexGrow: 1, gap: SPACING.l, padding: SPACING.l, paddingTop: 0 },
+    illustration: { flexGrow: 1, minHeight: 56, marginHorizontal: -SPACING.l },
 });

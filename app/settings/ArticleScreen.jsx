@@ -14,13 +14,13 @@ export const ArticleScreen = ({ navigation, route }) => {
         <Screen>
             <ScreenHeader overline={overline} title={title} onBack={navigation.goBack} />
             <ScreenScrollView>
-                {sections.map(({ heading, text }, index) => (
-                    <Card key={index}>
+                {sections.map(({ heading, text, textVariant }) => (
+                    <Card key={heading}>
                         <Column gap="xs">
                             <AppText role="heading" variant="cardTitle">
                                 {heading}
                             </AppText>
-                            <AppText color="textMuted" selectable>
+                            <AppText variant={textVariant} color="textMuted" selectable>
                                 {text}
                             </AppText>
                         </Column>

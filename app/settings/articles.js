@@ -1,3 +1,4 @@
+import uniqBy from 'lodash/uniqBy.js';
 import { PRIVACY_POLICY } from './privacyPolicy.js';
 
 const SCORE_ARTICLE = {
@@ -41,9 +42,14 @@ const DATA_CREDITS = [
 
 /** Returns the articles by name. The credits name each spot's tide source. */
 export function buildArticles(spots) {
-    const tideCredits = spots.map(({ name, tideModel }) => ({
-        heading: `Tide at ${name}`,
-        text: `${tideModel.name}. ${tideModel.attribution}`,
+    const tideModels = uniqBy(
+        spots.map((spot) => spot.tideModel),
+        'name',
+    );
+    const tideCredits = tideModels.map(({ name, attribution }) => ({
+        heading: `Tides: ${name}`,
+        text: attribution,
+        textVariant: 'caption',
     }));
     return {
         score: SCORE_ARTICLE,

@@ -1,15 +1,14 @@
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { Image, ScrollView, StyleSheet } from 'react-native';
 import appIcon from '../../assets/icon.png';
 import { AppText } from '../../components/AppText.jsx';
 import { Card } from '../../components/Card.jsx';
 import { FeatureList } from '../../components/FeatureList.jsx';
 import { Column } from '../../components/Layout.jsx';
 import { Screen, ScreenFooter } from '../../components/Screen.jsx';
-import { useLayoutSize } from '../../components/useLayoutSize.js';
+import { SwellLines } from '../../components/SwellLines.jsx';
 import { RADII, SPACING } from '../../constants/theme.js';
 import { useStyles } from '../../context/ThemeContext.jsx';
 import { SignInButtons } from './SignInButtons.jsx';
-import { SwellLines } from './SwellLines.jsx';
 
 const FEATURES = [
     { icon: 'star', text: 'Rate your sessions, back to 2017' },
@@ -19,13 +18,11 @@ const FEATURES = [
 
 export const WelcomeScreen = () => {
     const styles = useStyles(createStyles);
-    const [illustrationSize, handleLayout] = useLayoutSize();
 
     return (
         <Screen>
             <ScrollView contentContainerStyle={styles.content} showsVerticalScrollIndicator={false}>
-                <View aria-hidden style={styles.illustration} onLayout={handleLayout}>
-                    {illustrationSize && <SwellLines size={illustrationSize} />}
+                <SwellLines style={styles.illustration}>
                     <Card style={styles.exampleAlert}>
                         <Image source={appIcon} style={styles.appIcon} />
                         <Column fill>
@@ -35,7 +32,7 @@ export const WelcomeScreen = () => {
                             </AppText>
                         </Column>
                     </Card>
-                </View>
+                </SwellLines>
                 <Column gap="l" style={styles.introduction}>
                     <Column gap="s">
                         <AppText variant="overline" color="accent">

@@ -6,7 +6,7 @@ export const COLUMN_WIDTH = 32;
 /** The space at the top of a row that its pinned label occupies. */
 export const ROW_LABEL_HEIGHT = 22;
 
-const ROW_HEIGHTS = { time: 20, match: 50, rating: 46, waves: 86, swell: 80, wind: 88, tide: 96 };
+const ROW_HEIGHTS = { time: 20, match: 50, rating: 45, waves: 86, swell: 80, wind: 86, tide: 92 };
 
 function stackRows() {
     let top = 0;
