@@ -6,8 +6,7 @@ test('acceptance check 6: a session logged offline is pending, then ready', asyn
     account,
     spot,
 }) => {
-    await app.setOffline(true);
-    await app.logSession({ rating: 8 });
+    await app.logSessionOffline({ rating: 8 });
     await app.expectText('Its waves, wind and tide are pending');
     await account.expectDocuments('sessions', []);
 
@@ -21,9 +20,7 @@ test('a session saved offline survives an offline restart and syncs once', async
     account,
     spot,
 }) => {
-    await app.setOffline(true);
-    await app.logSession({ rating: 7, notes: 'No signal in the car park' });
-    await app.expectText('Waiting for a connection');
+    await app.logSessionOffline({ rating: 7, notes: 'No signal in the car park' });
     await app.restartAppOffline();
     await app.openTab('History');
     await expect(app.getSessionRows()).toHaveAccessibleName(/rated 7, .*not synced$/);
@@ -55,8 +52,7 @@ test('an unsynced session waits for its own account across a sign-out', async ({
     account,
     spot,
 }) => {
-    await app.setOffline(true);
-    await app.logSession({ rating: 9 });
+    await app.logSessionOffline({ rating: 9 });
     await app.expectText('1 change waiting to sync');
     await app.pressButton('Back');
     await app.signOut();

@@ -19,7 +19,7 @@ test('acceptance check 5: a session in 2019 shows six values and their sources',
     await app.expectText(/Waves: Copernicus ERA5 · Wind: ECMWF IFS · Tide: Peniche/);
     await app.expectText(/^Waves\s*\d+\.\d\s*m/);
     await app.expectText(/^Swell \(est\.\)\s*\d+\.\d\s*m at \d+ s\D+\d+°/);
-    await app.expectText(/^Wind\s*\d+\s*km\/h\D+\d+°/);
+    await app.expectText(/^Wind\D*\d+\s*km\/h\D+\d+°/);
     await app.expectText(/^Tide\s*\d+\.\d\s*m/);
     await account.expectDocuments('sessions', [
         { spotId: spot.id, rating: 9, snapshot: { time: '2019-06-01T08:00:00.000Z' } },

@@ -35,15 +35,28 @@ test('saving an open spot editor does not recreate a deleted spot', async ({
     await account.expectDocuments('spots', []);
 });
 
+test('an open Log Session form keeps its input and asks for another spot', async ({
+    app,
+    account,
+    spot,
+}) => {
+    await account.addSpot(CARCAVELOS);
+    await app.pressButton('Log session');
+    await app.fillField('Notes', 'Worth keeping');
+    await account.deleteSpot(spot);
+    await expect(app.getByRole('radio', spot.name)).toBeHidden();
+    await app.pressButton('Save session');
+    await app.expectText('Choose a spot');
+    await expect(app.getByRole('textbox', 'Notes')).toHaveValue('Worth keeping');
+});
+
 test('a pending session at a deleted spot is refused, and its input is given back', async ({
     app,
     account,
     spot,
 }) => {
     const otherSpot = await account.addSpot(CARCAVELOS);
-    await app.setOffline(true);
-    await app.logSession({ rating: 9, notes: 'Worth keeping' });
-    await app.expectText('Waiting for a connection');
+    await app.logSessionOffline({ rating: 9, notes: 'Worth keeping' });
     await account.deleteSpot(spot);
 
     await app.setOffline(false);

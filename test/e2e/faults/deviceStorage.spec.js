@@ -24,9 +24,7 @@ test('an unsynced session survives the corruption of the stored spots', async ({
     account,
     spot,
 }) => {
-    await app.setOffline(true);
-    await app.logSession({ rating: 9 });
-    await app.expectText('Waiting for a connection');
+    await app.logSessionOffline({ rating: 9 });
     await truncateStoredValues(app, 'spots');
     await app.restartAppOffline();
     await app.setOffline(false);

@@ -1,5 +1,5 @@
 import { ARRIFANA } from '../support/spots.js';
-import { expect, test } from '../support/test.js';
+import { expect, launchApp, test } from '../support/test.js';
 
 const UNREACHABLE_TEXT = 'Couldn’t reach Swellback';
 
@@ -17,6 +17,18 @@ test('with Functions down, a new spot keeps its form and saves on a retry', asyn
     await app.network.restoreServices();
     await app.pressButton('Save spot');
     await account.expectDocuments('spots', [{ name: 'Supertubos', notes: 'Park by the dunes' }]);
+});
+
+test('with Functions down, a forecast over 3 hours old stays, with its age', async ({
+    app,
+    page,
+    spot,
+}) => {
+    await app.network.refuseRequests(['functions']);
+    await launchApp(page, app.uid, '2026-01-13T10:30:00Z');
+    await app.openForecast(spot.name);
+    await app.expectText('Updated 07:12 · couldn’t refresh');
+    await expect(app.getHourColumns()).toHaveCount(168);
 });
 
 test('with Functions down, an alert stays off and says why', async ({ app, account, spot }) => {

@@ -176,6 +176,13 @@ export class AppDriver {
         await this.pressButton('Save session');
     }
 
+    /** Disconnects, logs the session and waits until it is stored on the device. */
+    async logSessionOffline(input) {
+        await this.setOffline(true);
+        await this.logSession(input);
+        await this.expectText('Waiting for a connection');
+    }
+
     async pickCsvFile(text, name = 'surf-diary.csv') {
         const fileChooser = this.page.waitForEvent('filechooser');
         await this.pressButton(/^Choose (a|another) file$/);
@@ -206,9 +213,11 @@ export class AppDriver {
         await this.network.restoreServices();
     }
 
-    /** Taps the backdrop above the open sheet. */
-    closeSheet() {
-        return this.getButton('Close').click({ position: { x: 20, y: 30 } });
+    /** Taps above the open sheet. The backdrop's own corners lie outside the viewport. */
+    async closeSheet() {
+        await expect(this.getButton('Close')).toBeVisible();
+        await this.page.mouse.click(20, 30);
+        await expect(this.getButton('Close')).toBeHidden();
     }
 
     setOffline(isOffline) {

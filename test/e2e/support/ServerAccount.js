@@ -48,20 +48,25 @@ export class ServerAccount {
         return (await createSpot(spotServices, await this.loadProfile(), input)).spot;
     }
 
-    /** By default the session is ready, rated 10, and starts on 14 October 2025 at 07:00 UTC. */
+    /** By default a session is ready, rated 10, and starts on 14 October 2025 at 07:00 UTC. */
+    async addSessions(overridesList) {
+        const sessions = overridesList.map((overrides) =>
+            buildSession({ id: randomUUID(), uid: this.uid, ...overrides }),
+        );
+        const batch = firestore.batch();
+        sessions.forEach((session) =>
+            batch.set(firestore.doc(`sessions/${session.id}`), {
+                updatedAt: FieldValue.serverTimestamp(),
+                ...convertTimesToDates(session),
+                snapshot: { ...session.snapshot, time: getMidpointHour(session) },
+            }),
+        );
+        await batch.commit();
+        return sessions;
+    }
+
     async addSession(spot, overrides) {
-        const session = buildSession({
-            id: randomUUID(),
-            uid: this.uid,
-            spotId: spot.id,
-            ...overrides,
-        });
-        await firestore.doc(`sessions/${session.id}`).set({
-            ...convertTimesToDates(session),
-            snapshot: { ...session.snapshot, time: getMidpointHour(session) },
-            updatedAt: FieldValue.serverTimestamp(),
-        });
-        return session;
+        return (await this.addSessions([{ spotId: spot.id, ...overrides }]))[0];
     }
 
     async fetchSnapshot(spot, time) {

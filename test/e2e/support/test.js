@@ -9,14 +9,14 @@ import { SUPERTUBOS } from './spots.js';
 export const { expect } = baseTest;
 
 /** Loads the app in `page`, with the clock stopped and `uid` as the first test login. */
-export async function launchApp(page, uid) {
+export async function launchApp(page, uid, fixedTime = FIXED_TIME) {
     await page.addInitScript(
         (options) => {
             globalThis.swellbackDevOptions = options;
         },
         {
             ports: EMULATOR_PORTS,
-            fixedTime: FIXED_TIME,
+            fixedTime,
             logins: [
                 { subject: uid, label: 'Test surfer' },
                 { subject: `${uid}-second`, label: 'Second surfer' },
