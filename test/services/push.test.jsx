@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createPushService } from '../../services/push.js';
-import { renderApp } from '../support/render/index.jsx';
+import { openTab, pressButton, renderApp } from '../support/render/index.jsx';
 
 jest.mock('expo-notifications', () => ({
     AndroidImportance: { HIGH: 6 },
@@ -25,6 +25,11 @@ const buildResponse = (data) => ({ notification: { request: { content: { data } 
 async function launchFromPush(data) {
     Notifications.getLastNotificationResponse.mockReturnValueOnce(buildResponse(data));
     await renderApp({ overrides: { push } });
+}
+
+async function tapPush(data) {
+    const [listener] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+    await act(async () => listener(buildResponse(data)));
 }
 
 test.each([
@@ -72,9 +77,16 @@ describe('a tapped push', () => {
 
     test('opens its hour while the app runs', async () => {
         await renderApp({ overrides: { push } });
-        const [listener] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
-        await act(async () => listener(buildResponse(ALERT_DATA)));
+        await tapPush(ALERT_DATA);
         expect(screen.getByText('09:00 · Great match')).toBeOnTheScreen();
+    });
+
+    test('closes an open sheet, whose native modal would cover the new screen', async () => {
+        await renderApp({ overrides: { push } });
+        await openTab('History');
+        await pressButton('Any rating');
+        await tapPush(ALERT_DATA);
+        expect(screen.queryAllByText('Minimum rating', { hidden: true })).toHaveLength(0);
     });
 
     test.each([

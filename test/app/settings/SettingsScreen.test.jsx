@@ -32,7 +32,7 @@ test('Sync counts a change made offline', async () => {
 
 test.each([
     ['How the score works', 'Match score'],
-    ['Data credits', 'Tide at Supertubos'],
+    ['Data credits', 'Weather data'],
     ['Privacy policy', 'What we store'],
     ['Sync, Up to date', 'Everything is synced'],
 ])('the row "%s" opens its screen', async (rowName, expectedHeading) => {
