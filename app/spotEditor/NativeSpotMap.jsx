@@ -17,7 +17,7 @@ function convertToMapRegion(region) {
 }
 
 /** Moves to `region` when it changes, and draws `children` over `pin` while the map is at rest. */
-export const NativeSpotMap = ({ region, pin, onPressPoint, children }) => {
+export const NativeSpotMap = ({ region, topInset, pin, onPressPoint, children }) => {
     const { colors, isDark } = useTheme();
     const mapRef = useRef(null);
     const [initialRegion] = useState(region);
@@ -53,6 +53,10 @@ export const NativeSpotMap = ({ region, pin, onPressPoint, children }) => {
                 provider={Constants.expoConfig.extra.hasIosMapsKey ? PROVIDER_GOOGLE : undefined}
                 initialRegion={convertToMapRegion(initialRegion)}
                 userInterfaceStyle={isDark ? 'dark' : 'light'}
+                // Android applies padding to the native map at once, so that must exist.
+                mapPadding={
+                    isMapReady ? { top: topInset, right: 0, bottom: 0, left: 0 } : undefined
+                }
                 // The dial's bearings assume that north is up.
                 rotateEnabled={false}
                 pitchEnabled={false}
