@@ -50,6 +50,37 @@ test.each([
     expect(tideTable.getTideAtHour(Date.parse('2026-01-13T12:00Z')).tideTrend).toBe(expectedTrend);
 });
 
+describe('a mixed tide with reversals under 3 cm', () => {
+    const tideTables = range(0, 360, 15).map((phase) => {
+        const constituents = [
+            { name: 'K1', amplitude: 0.5, phase: 0 },
+            { name: 'M2', amplitude: 0.2, phase },
+        ];
+        return createTideTable(buildTideModel({ constituents }));
+    });
+
+    test('alternates between high and low water', () => {
+        const repeatedEvents = tideTables.flatMap((tideTable) =>
+            tideTable
+                .getEvents(INTERVAL)
+                .filter((event, index, events) => event.type === events[index - 1]?.type),
+        );
+        expect(repeatedEvents).toEqual([]);
+    });
+
+    test('is never falling while the level rises', () => {
+        const trendsWhileRising = tideTables.flatMap((tideTable) => {
+            const tides = listHoursMs(START_MS, END_MS).map(tideTable.getTideAtHour);
+            const getRiseM = (index) =>
+                tides[index + 1]?.tideHeightM - tides[index - 1]?.tideHeightM;
+            return tides
+                .filter((_, index) => getRiseM(index) > 0.1)
+                .map(({ tideTrend }) => tideTrend);
+        });
+        expect(new Set(trendsWhileRising)).not.toContain('falling');
+    });
+});
+
 describe('a 1 cm tide on a larger seasonal cycle', () => {
     const tideModel = buildTideModel({
         constituents: [
