@@ -1,4 +1,5 @@
 import { AppError, ERROR_REASONS, hasPremium } from '@swellback/domain';
+import { parseDocument } from '../database.js';
 import { readSpotIds, updateActiveSpots } from '../spots/activeSpots.js';
 import { getUserReference, runAccountTransaction } from './accountTransaction.js';
 
@@ -19,8 +20,14 @@ async function fetchPlan({ billingService, clock }, uid) {
 /** Sets the plan from the billing service. The caller states nothing. */
 export async function syncEntitlement(services, { uid }) {
     const { firestore } = services;
+    const userReference = getUserReference(firestore, uid);
+    const previousUser = parseDocument(await userReference.get());
     const { plan, planExpiresAt } = await fetchPlan(services, uid);
-    await runAccountTransaction(firestore, uid, async (transaction) => {
+    const isStored = await runAccountTransaction(firestore, uid, async (transaction, user) => {
+        // A concurrent sync has changed the plan, so this billing response may be the older one.
+        if (user.planExpiresAt !== previousUser?.planExpiresAt) {
+            return false;
+        }
         if (plan === 'premium') {
             // Premium can expire without a write, so the next downgrade's choice is granted now.
             updateActiveSpots(firestore, transaction, {
@@ -28,10 +35,11 @@ export async function syncEntitlement(services, { uid }) {
                 spotIds: await readSpotIds(firestore, transaction, uid),
             });
         }
-        transaction.update(getUserReference(firestore, uid), {
+        transaction.update(userReference, {
             plan,
             planExpiresAt: planExpiresAt && new Date(planExpiresAt),
         });
+        return true;
     });
-    return { plan, planExpiresAt };
+    return isStored ? { plan, planExpiresAt } : syncEntitlement(services, { uid });
 }

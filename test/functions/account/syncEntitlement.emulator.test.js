@@ -40,6 +40,17 @@ test('a billing failure leaves the plan unchanged', async () => {
     expect(await readUser()).toMatchObject(PREMIUM_PLAN);
 });
 
+test('a slow billing response does not undo a purchase that was synced meanwhile', async () => {
+    await server.seedOwner();
+    server.billingService.entitlement.mockImplementationOnce(async () => {
+        setEntitlement(PREMIUM_PLAN);
+        await server.call('syncEntitlement');
+        return null;
+    });
+    await server.call('syncEntitlement');
+    expect(await readUser()).toMatchObject(PREMIUM_PLAN);
+});
+
 test('the deferred billing service grants nothing', async () => {
     await server.seedOwner();
     server.billingService.entitlement.mockImplementation(deferredBillingService.entitlement);
