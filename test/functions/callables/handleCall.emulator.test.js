@@ -1,8 +1,14 @@
 import { ERROR_REASONS, HOUR_MS } from '@swellback/domain';
 import without from 'lodash/without.js';
 import { MAX_CALLS_PER_HOUR } from '../../../functions/account/quota.js';
+import { MAX_CSV_ROWS } from '../../../utils/sessionCsv/index.js';
 import { METRIC_UNITS, NOW_MS } from '../../support/fixtures.js';
-import { buildOtherUserDocuments, OTHER_UID, OWNER_UID } from '../../support/serverDocuments.js';
+import {
+    buildOtherUserDocuments,
+    OTHER_UID,
+    OWNER_UID,
+    PREMIUM_PLAN,
+} from '../../support/serverDocuments.js';
 import { expectFailure, setUpTestServer } from '../../support/serverHarness.js';
 
 const server = setUpTestServer();
@@ -75,7 +81,7 @@ describe.each(without(CALLABLE_NAMES, 'deleteAccount'))('%s account checks', (na
     });
 
     test('reject a user over the quota', async () => {
-        await setCallCount(name, MAX_CALLS_PER_HOUR);
+        await setCallCount(name, MAX_CALLS_PER_HOUR.free);
         await expectFailure(callWithValidArguments(name), ERROR_REASONS.rateLimited);
     });
 });
@@ -137,25 +143,37 @@ describe('quota', () => {
     const expectedResult = { places: [expect.objectContaining({ name: 'Nazaré' })] };
 
     test('counts each call', async () => {
-        await setCallCount('searchPlaces', MAX_CALLS_PER_HOUR - 1);
+        await setCallCount('searchPlaces', MAX_CALLS_PER_HOUR.free - 1);
         await callWithValidArguments('searchPlaces');
         await expectFailure(callWithValidArguments('searchPlaces'), ERROR_REASONS.rateLimited);
     });
 
+    test('allows a premium user one getSnapshots call for each row of the largest import', async () => {
+        await server.seedOwner({ user: PREMIUM_PLAN });
+        await setCallCount('getSnapshots', MAX_CSV_ROWS);
+        expect(await callWithValidArguments('getSnapshots')).toHaveProperty('snapshots');
+    });
+
+    test('limits a premium user', async () => {
+        await server.seedOwner({ user: PREMIUM_PLAN });
+        await setCallCount('getSnapshots', MAX_CALLS_PER_HOUR.premium);
+        await expectFailure(callWithValidArguments('getSnapshots'), ERROR_REASONS.rateLimited);
+    });
+
     test('resets in the next hour', async () => {
-        await setCallCount('searchPlaces', MAX_CALLS_PER_HOUR);
+        await setCallCount('searchPlaces', MAX_CALLS_PER_HOUR.free);
         server.setTime('2026-01-13T08:00:00Z');
         await callWithValidArguments('searchPlaces');
         expect(await callWithValidArguments('searchPlaces')).toEqual(expectedResult);
     });
 
     test('is separate for each callable', async () => {
-        await setCallCount('getSnapshots', MAX_CALLS_PER_HOUR);
+        await setCallCount('getSnapshots', MAX_CALLS_PER_HOUR.free);
         expect(await callWithValidArguments('searchPlaces')).toEqual(expectedResult);
     });
 
     test('is separate for each user', async () => {
-        await setCallCount('searchPlaces', MAX_CALLS_PER_HOUR);
+        await setCallCount('searchPlaces', MAX_CALLS_PER_HOUR.free);
         expect(await server.callAs(OTHER_UID, 'searchPlaces', { query: 'nazare' })).toEqual(
             expectedResult,
         );
