@@ -13,6 +13,12 @@ const SUMMARY_FIELDS = ['id', 'startAt', 'rating', 'snapshot', 'snapshotState', 
 /** Leaves room for the other fields within Firestore's 1 MiB document limit. */
 const MAX_COMPRESSED_BYTES = 1_000_000;
 
+/**
+ * A write's server timestamp precedes its commit. A summary omits sessions updated this recently,
+ * so that its latest `updatedAt` is earlier than that of any write still in flight.
+ */
+const MAX_COMMIT_DELAY_MS = 10_000;
+
 export function getSummaryReference(firestore, spotId) {
     return firestore.collection('sessionSummaries').doc(spotId);
 }
@@ -65,7 +71,9 @@ export async function loadSpotSessions(firestore, spot) {
     const isStale = mergedSessions.length !== countSnapshot.data().count;
     const sessions = isStale ? await readSessionsUpdatedAfter(0) : mergedSessions;
     if (isStale || changedSessions.length > 0) {
-        await writeSummary(firestore, spot, sessions);
+        const cutoffMs = countSnapshot.readTime.toMillis() - MAX_COMMIT_DELAY_MS;
+        const olderSessions = sessions.filter(({ updatedAt }) => Date.parse(updatedAt) < cutoffMs);
+        await writeSummary(firestore, spot, olderSessions);
     }
     return sessions;
 }

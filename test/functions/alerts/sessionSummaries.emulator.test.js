@@ -23,7 +23,10 @@ function writeSessions(sessions) {
 
 /** Returns the reads of the evaluation that follows one edit to a history of `sessionCount`. */
 async function countEvaluationReads(sessionCount) {
-    await writeSessions(range(sessionCount).map((index) => ({ id: `session-${index}` })));
+    const updatedAt = formatIsoTime(NOW_MS);
+    await writeSessions(
+        range(sessionCount).map((index) => ({ id: `session-${index}`, updatedAt })),
+    );
     await server.refreshForecast();
     await writeSessions([{ id: 'session-1', rating: 9 }]);
     return (await measureFirestoreUsage(server.refreshForecast)).readCount;
@@ -42,6 +45,15 @@ test('includes a new session', async () => {
 test('includes an edited rating', async () => {
     await writeSessions([{ id: 'session-1', rating: 4 }]);
     expect(await loadSessions()).toMatchObject([{ rating: 4, snapshot: buildSnapshot() }]);
+});
+
+test('includes an edit that commits after a write with a later timestamp', async () => {
+    await writeSessions([{ id: 'session-2' }]);
+    await loadSessions();
+    const laterSession = await server.readDocument('sessions/session-2');
+    const updatedAt = formatIsoTime(Date.parse(laterSession.updatedAt) - 50);
+    await writeSessions([{ id: 'session-1', rating: 4, updatedAt }]);
+    expect(await loadSessions()).toContainEqual(expect.objectContaining({ rating: 4 }));
 });
 
 test('excludes a deleted session', async () => {
