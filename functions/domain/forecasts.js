@@ -3,7 +3,7 @@ import { formatIsoTime, HOUR_MS } from './time.js';
 
 export const FORECAST_DAY_COUNT = 7;
 export const FORECAST_HOUR_COUNT = FORECAST_DAY_COUNT * 24;
-export const FORECAST_MAX_AGE_MS = 3 * HOUR_MS;
+const FORECAST_MAX_AGE_MS = 3 * HOUR_MS;
 
 /** Returns 168 consecutive ISO times from the first whole UTC hour of the local day. */
 export function getForecastHourTimes(nowMs, timezone) {

@@ -68,11 +68,6 @@ export function convertSimilarityToDistance(similarity) {
     return -2 * Math.log(similarity / 100);
 }
 
-/** Returns the similarity of two complete snapshots, an integer from 0 to 100. */
-export function computeSimilarity(first, second) {
-    return convertDistanceToSimilarity(computeSquaredDistance(first, second));
-}
-
 /** Returns `{ term, difference, similarity }` for each of the six terms on its own. */
 export function explainSimilarity(forecastSnapshot, sessionSnapshot) {
     const differences = computeDifferences(forecastSnapshot, sessionSnapshot);

@@ -58,13 +58,6 @@ export const spotDetailsSchema = z.object({
     facingDeg: createIntegerSchema({ min: 0, max: 359 }, 'Point the arrow out to sea'),
 });
 
-export const alertPreferencesSchema = z.object({
-    minScore: createIntegerSchema(MIN_SCORE_RANGE, 'Choose a score from 50 to 95'),
-    quietStart: localTimeSchema,
-    quietEnd: localTimeSchema,
-    includesPredictedDays: z.boolean(),
-});
-
 /** A session as a surfer enters it: `date` and `startTime` are local to the spot. */
 export const sessionInputSchema = z.object({
     date: z.iso

@@ -1,6 +1,6 @@
 import {
-    computeSimilarity,
     computeSquaredDistance,
+    convertDistanceToSimilarity,
     exceedsSquaredDistance,
     explainSimilarity,
 } from '@swellback/domain';
@@ -8,6 +8,9 @@ import fc from 'fast-check';
 import { bearingArbitrary, snapshotArbitrary } from '../../support/arbitraries.js';
 import { buildSnapshot } from '../../support/fixtures.js';
 import { computeSpecDistance } from '../../support/specScore.js';
+
+const computeSimilarity = (first, second) =>
+    convertDistanceToSimilarity(computeSquaredDistance(first, second));
 
 test.each([
     [{ waveHeightM: 2.2 }, 47],

@@ -1,6 +1,4 @@
 import {
-    alertPreferencesSchema,
-    DEFAULT_ALERT_PREFERENCES,
     documentIdSchema,
     pointSchema,
     spotDetailsSchema,
@@ -112,17 +110,6 @@ describe.each([
         [
             ['height', 'cm'],
             ['speed', 'ms'],
-        ],
-    ],
-    [
-        'alertPreferencesSchema',
-        alertPreferencesSchema,
-        DEFAULT_ALERT_PREFERENCES,
-        [
-            ['minScore', 49],
-            ['minScore', 96],
-            ['quietStart', '7:00'],
-            ['quietEnd', '06:00:00'],
         ],
     ],
 ])('%s', (_, schema, validInput, invalidEntries) => {
