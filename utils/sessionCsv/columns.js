@@ -19,7 +19,7 @@ const HEADER_RULES = [
     ['date', /\b(date|datetime)\b/],
     ['notes', /\b(notes?|comments?|remarks?|description)\b/],
     ['durationMin', /\b(duration|how long|session length|time in (the )?water|water time|time (surfed|spent)|minutes|mins?|hours|hrs)\b|^length\b/],
-    ['rating', /\b(rating|rate|score|stars|stoke|quality|how good|out of (5|10))\b/],
+    ['rating', /^(?!waves? ).*\b(rating|rate|score|stars|stoke|quality|how good|out of (5|10))\b/],
     ['startTime', /\b(start(ed)?|paddled? out|what time)\b/],
     ['endTime', /\b(end(ed)?|finish(ed)?|stop)\b/],
     ['spotName', /\b(spots?|location|beach|break|place|where)\b/],
@@ -30,17 +30,23 @@ const HEADER_RULES = [
     ['date', /^(day|when)$/],
     ['date', /^time ?stamp$/],
     ['spotName', /^(site|venue|local|lugar|lieu|ort)$/],
-    ['rating', /^(grade|overall|fun|nota)$/],
+    ['rating', /^(grade|overall|fun|nota|how was it)$/],
+    ['rating', /^waves? (rating|score|quality)\b/],
 ];
 
 /** Headers such as 'Wind rating' and 'Time of high tide' describe conditions, not the session. */
-const CONDITION_PATTERN = /\b(tide|wind|swell|crowd|weather|forecast|zone)\b/;
+const CONDITION_PATTERN =
+    /\b(tide|wind|swell|crowd|weather|forecast|zone|height|heart|drive|travel|water quality|(break|beach|spot) type)\b/;
+
+/** Matches what would read as a unit in 'Time (24 hrs)', 'Hour(s)' and 'Today’s duration'. */
+const FALSE_UNIT_PATTERN = /\b(?:12|24)[ -]?h(?:rs?|ours?)?\b|['’]s\b|(hour|hr|min|minute)\(s\)/gi;
 
 /** Returns lower-case words without accents: 'durationMin' and 'Duration (min)' are equal. */
 export function normalizeHeader(header) {
-    return words(deburr(header.slice(0, MAX_HEADER_LENGTH)))
-        .join(' ')
-        .toLowerCase();
+    const text = header
+        .slice(0, MAX_HEADER_LENGTH)
+        .replace(FALSE_UNIT_PATTERN, (match, unitName) => (unitName ? `${unitName}s` : ''));
+    return words(deburr(text)).join(' ').toLowerCase();
 }
 
 /** Returns each field's column index in `headers`, or null. A column gets at most one field. */

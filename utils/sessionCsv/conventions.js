@@ -38,14 +38,15 @@ function findStartTimeQuestion(datedEntries, columns) {
     };
 }
 
-function findDurationQuestion(columns) {
-    if (columns.durationMin !== null || columns.endTime !== null) {
+function findDurationQuestion(datedEntries, columns) {
+    const entry = datedEntries.find(({ texts }) => !texts.endTime);
+    if (columns.durationMin !== null || columns.endTime !== null || !entry) {
         return null;
     }
     return {
         key: 'defaultDurationMin',
         example: 90,
-        message: 'This file has no duration or end time. Choose one duration for all its sessions.',
+        message: `Sessions like the one on ${quoteText(entry.texts.date)} have no duration or end time. Choose a duration to use for them.`,
     };
 }
 
@@ -63,19 +64,18 @@ export function inferConventions(entries, { headers, columns }, options) {
     const datedEntries = entries.filter(({ dateCell }) => dateCell);
     const { dateOrder, question: dateOrderQuestion } = inferDateOrder(datedEntries);
     const headerUnit = findHeaderUnit(headers[columns.durationMin] ?? '');
+    const durationQuestion = findDurationQuestion(datedEntries, columns);
     return {
         questions: [
             dateOrderQuestion,
             findStartTimeQuestion(datedEntries, columns),
-            findDurationQuestion(columns),
+            durationQuestion,
         ].filter(Boolean),
         conventions: {
             dateOrder: dateOrder ?? options.dateOrder,
             isDateOrderInferred: Boolean(dateOrder),
             defaultStartTime: columns.startTime === null ? options.defaultStartTime : undefined,
-            defaultDurationMin: findDurationQuestion(columns)
-                ? options.defaultDurationMin
-                : undefined,
+            defaultDurationMin: durationQuestion ? options.defaultDurationMin : undefined,
             durationUnit: headerUnit ?? inferDurationUnit(entries),
             isDurationUnitInferred: !headerUnit,
             ratingScale: findHeaderScale(headers[columns.rating] ?? ''),

@@ -2,7 +2,7 @@ import { normalizeNumerals, quoteText } from './cellText.js';
 import { parseDateCell } from './dates.js';
 import { SESSION_CSV_FIELDS } from './fields.js';
 import { parseRating } from './ratings.js';
-import { parseTimeOfDay } from './times.js';
+import { parseTimeOfDay, splitTimeRange } from './times.js';
 
 const FREE_TEXT_FIELDS = new Set(['spotName', 'board', 'notes']);
 
@@ -32,6 +32,11 @@ export function readEntry(record, { headers, columns }) {
     for (const { key } of SESSION_CSV_FIELDS) {
         const text = cells[columns[key]] ?? '';
         texts[key] = FREE_TEXT_FIELDS.has(key) ? text : normalizeNumerals(text);
+    }
+    const timeRange = splitTimeRange(texts.startTime);
+    if (timeRange) {
+        texts.startTime = timeRange.startText;
+        texts.endTime ||= timeRange.endText;
     }
     const dateCell = parseDateCell(texts.date);
     const startCell =

@@ -6,8 +6,16 @@ import { parseISO } from 'date-fns/parseISO';
 import { quoteText, unescapeFormula } from './cellText.js';
 import { isAmbiguousDate, parseDateCell, resolveDate } from './dates.js';
 import { isUnitlessDuration, parseDuration } from './durations.js';
-import { getFieldLabel } from './fields.js';
-import { formatTimeOfDay, isPossiblyAfternoon, MINUTES_PER_DAY, parseTimeOfDay } from './times.js';
+import { getFieldLabel, SESSION_CSV_FIELDS } from './fields.js';
+import {
+    formatTimeOfDay,
+    isPossiblyAfternoon,
+    MINUTES_PER_DAY,
+    parseAfternoonTime,
+    parseTimeOfDay,
+} from './times.js';
+
+const REQUIRED_FIELD_COUNT = SESSION_CSV_FIELDS.filter(({ isRequired }) => isRequired).length;
 
 const TIME_HINT = 'Write it like 07:30 or 7:30 am.';
 const FIELD_HINTS = {
@@ -24,9 +32,27 @@ function rejectField(fieldKey, texts) {
     return { error: `${getFieldLabel(fieldKey)} ${problem}. ${FIELD_HINTS[fieldKey]}` };
 }
 
+function resemblesSessionRow(line) {
+    const cells = line.split(/[,;\t|]/);
+    return cells.length >= REQUIRED_FIELD_COUNT && cells.some((cell) => parseDateCell(cell.trim()));
+}
+
+function readText(text) {
+    const noticeKinds = [
+        // A decoder's replacement character can also be in a note that was pasted, then exported.
+        text.includes('\uFFFD') && 'unreadable-letters',
+        // An inch mark in a later row, as in 5'10", closes a quotation mark that was left open.
+        text
+            .split(/[\r\n]/)
+            .slice(1)
+            .some(resemblesSessionRow) && 'rows-in-text',
+    ];
+    return { value: unescapeFormula(text).trim(), noticeKinds };
+}
+
 function readSpotName({ texts }) {
-    const value = unescapeFormula(texts.spotName).trim();
-    return value ? { value } : rejectField('spotName', texts);
+    const spotName = readText(texts.spotName);
+    return spotName.value ? spotName : rejectField('spotName', texts);
 }
 
 function readDate({ texts, dateCell }, { dateOrder, isDateOrderInferred }) {
@@ -79,13 +105,22 @@ function readDurationFromEnd({ texts }, { dateOrder }, start) {
         return {};
     }
     const startMinute = parseTimeOfDay(start.time);
+    const sourceText = `${start.time} to ${texts.endTime}`;
+    const afternoonEndMinute = parseAfternoonTime(texts.endTime);
+    if (endMinute < startMinute && afternoonEndMinute > startMinute) {
+        return {
+            value: afternoonEndMinute - startMinute,
+            sourceText,
+            noticeKinds: ['afternoon-end'],
+        };
+    }
     const isPastMidnight = !endDate && endMinute < startMinute;
     const dayCount = endDate
         ? differenceInCalendarDays(parseISO(endDate), parseISO(start.date))
         : Number(isPastMidnight);
     return {
         value: dayCount * MINUTES_PER_DAY + endMinute - startMinute,
-        sourceText: `${start.time} to ${texts.endTime}`,
+        sourceText,
         noticeKinds: [isPastMidnight && 'past-midnight'],
     };
 }
@@ -133,7 +168,7 @@ export function readFields(entry, conventions) {
         startTime,
         durationMin: readDuration(entry, conventions, { date: date.value, time: startTime.value }),
         rating: readRating(entry, conventions),
-        board: { value: unescapeFormula(entry.texts.board) },
-        notes: { value: unescapeFormula(entry.texts.notes) },
+        board: readText(entry.texts.board),
+        notes: readText(entry.texts.notes),
     };
 }

@@ -2,6 +2,7 @@ import { AppError, ERROR_REASONS, getLocalDateTime } from '@swellback/domain';
 import { csvFormatRows } from 'd3-dsv';
 import sortBy from 'lodash/sortBy.js';
 import { BYTE_ORDER_MARK, escapeFormula } from './cellText.js';
+import { deduplicateSpotNames } from './spotNames.js';
 
 const CELL_GETTERS_BY_HEADER = {
     spot: ({ spot }) => spot.name,
@@ -50,7 +51,8 @@ function buildCells(session, spot) {
 
 /** Returns every session as CSV, oldest first. The byte-order mark makes Excel read UTF-8. */
 export function formatSessionCsv({ sessions, spots }) {
-    const spotsById = new Map(spots.map((spot) => [spot.id, spot]));
+    // Import identifies a spot by its name.
+    const spotsById = new Map(deduplicateSpotNames(spots).map((spot) => [spot.id, spot]));
     const rows = sortBy(sessions, 'startAt').map((session) =>
         buildCells(session, spotsById.get(session.spotId)),
     );

@@ -3,11 +3,7 @@ import mapValues from 'lodash/mapValues.js';
 import { quoteText } from './cellText.js';
 import { readFields } from './fieldReaders.js';
 import { getFieldLabel } from './fields.js';
-
-/** Spot names with the same key are the same spot. */
-export function getSpotNameKey(spotName) {
-    return spotName.trim().normalize().toLowerCase();
-}
+import { getSpotNameKey } from './spotNames.js';
 
 function convertEntry(entry, conventions) {
     const { line, structureError, texts, dateCell, ratingCell } = entry;

@@ -9,6 +9,7 @@ import {
     MAX_CSV_ROWS,
     TOO_MANY_ROWS_MESSAGE,
 } from './limits.js';
+import { SAVE_AS_CSV_HINT } from './notices.js';
 import { iterateRecords } from './records.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -20,7 +21,9 @@ const MIN_TABLE_COLUMN_COUNT = 3;
 /** Matches a PDF, or the control characters in the signature of .xlsx, .xls, images and others. */
 const BINARY_SIGNATURE_PATTERN = /^(%PDF|[\s\S]{0,32}[\x01-\x08\x11\x1a])/;
 
-const SAVE_AS_CSV_HINT = 'In your spreadsheet app, save it as “CSV UTF-8” and pick that file.';
+/** UTF-16 that is decoded as UTF-8 has a null character in its first line. */
+const UTF16_PATTERN = /^[^\n\0]*\0/;
+
 const NO_HEADER_MESSAGE =
     'This file has no header row. Add a first row that names the columns, like Spot, Date, Time, Duration, Rating.';
 
@@ -31,8 +34,8 @@ function findTextError(text) {
     if (BINARY_SIGNATURE_PATTERN.test(text)) {
         return `This is an Excel workbook (.xlsx) or another kind of file, not a CSV. ${SAVE_AS_CSV_HINT}`;
     }
-    if (text.includes('\0') || text.includes('\uFFFD')) {
-        return `This file was not saved as UTF-8, so some letters can’t be read. ${SAVE_AS_CSV_HINT}`;
+    if (UTF16_PATTERN.test(text)) {
+        return `This file was not saved as UTF-8, so it can’t be read. ${SAVE_AS_CSV_HINT}`;
     }
     return text.trim() ? null : 'This file is empty.';
 }

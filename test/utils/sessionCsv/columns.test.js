@@ -9,7 +9,11 @@ test.each([
     ['Date/Time', 'date'],
     ['startTime', 'startTime'],
     ['Time in', 'startTime'],
+    ['Start time (24 hrs)', 'startTime'],
     ['Time out', 'endTime'],
+    ['Hour(s)', 'durationMin'],
+    ['How was it?', 'rating'],
+    ['Wave quality', 'rating'],
     ['Time in water', 'durationMin'],
     ['Duração', 'durationMin'],
     ['Score (1-10)', 'rating'],
@@ -19,12 +23,23 @@ test.each([
     expect(detectColumns(['Id', header])[fieldKey]).toBe(1);
 });
 
-test.each(['Wind rating', 'Time of high tide', 'Time zone', 'Board length'])(
-    'ignores the header %j',
-    (header) => {
-        expect(Object.values(detectColumns([header]))).not.toContain(0);
-    },
-);
+test.each([
+    'Wind rating',
+    'Time of high tide',
+    'Time zone',
+    'Board length',
+    'Wave height (min)',
+    'Water quality',
+    'Avg heart rate',
+    'Drive time (mins)',
+    'Break type',
+])('ignores the header %j', (header) => {
+    expect(Object.values(detectColumns([header]))).not.toContain(0);
+});
+
+test('prefers the rating of the session to that of the waves', () => {
+    expect(detectColumns(['Wave rating', 'Overall']).rating).toBe(1);
+});
 
 test('prefers a date column to the timestamp of a form', () => {
     expect(detectColumns(['Timestamp', 'Day', 'Date']).date).toBe(2);

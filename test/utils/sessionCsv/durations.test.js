@@ -35,6 +35,7 @@ test.each([
     ['Hours', '2'],
     ['Duration (h)', '2'],
     ['Time in water (mins)', '120'],
+    ['Today’s duration', '120'],
     ['duration_seconds', '7200'],
 ])('takes the unit from the header %j', (header, text) => {
     expect(parseCells({ Duration: null, [header]: text })).toMatchObject({
@@ -67,6 +68,26 @@ test('reads an end time past midnight, with a notice', () => {
         rows: [{ durationMin: 90 }],
         notices: [{ kind: 'past-midnight' }],
     });
+});
+
+test('reads an end time on the 12-hour clock as the afternoon, with a notice', () => {
+    expect(parseCells({ Time: '11:30', Duration: null, End: '1:00' })).toMatchObject({
+        rows: [{ durationMin: 90 }],
+        notices: [{ kind: 'afternoon-end' }],
+    });
+});
+
+test.each([
+    ['7:00-9:00', '07:00', 120],
+    ['7.30-10', '07:30', 150],
+    ['6:30am – 8am', '06:30', 90],
+    ['4-6pm', '16:00', 120],
+    ['11 to 1 pm', '11:00', 120],
+    ['12-1:30pm', '12:00', 90],
+])('reads the start and duration in the range %j', (text, startTime, durationMin) => {
+    expect(parseCells({ Time: text, Duration: null }).rows).toMatchObject([
+        { startTime, durationMin },
+    ]);
 });
 
 test('names both times when they give an invalid duration', () => {

@@ -54,12 +54,23 @@ test('throws for a session whose spot is not given', () => {
     expect(() => exportSession({ spotId: 'spot-9' })).toThrow('spot-9');
 });
 
+test('gives spots with the same name different names', () => {
+    const spots = ['Main Beach', 'main beach', 'Main Beach (2)'].map((name, index) =>
+        buildSpot({ id: `spot-${index}`, name }),
+    );
+    const sessions = spots.map((spot) => buildSession({ spotId: spot.id }));
+    const { rows } = parseSessionCsv(formatSessionCsv({ sessions, spots }));
+    expect(rows.map(({ spotName }) => spotName)).toEqual([
+        'Main Beach',
+        'main beach (3)',
+        'Main Beach (2)',
+    ]);
+});
+
 test('export then import gives the same sessions', () => {
     const unit = fc.oneof(
-        fc.constantFrom(...'\'=+-@",;|\t\r\n '),
-        fc
-            .string({ unit: 'grapheme', minLength: 1, maxLength: 1 })
-            .filter((text) => text !== '\uFFFD'),
+        fc.constantFrom(...'\'=+-@",;|\t\r\n \0\uFFFD'),
+        fc.string({ unit: 'grapheme', minLength: 1, maxLength: 1 }),
     );
     const textArbitrary = fc
         .tuple(fc.constantFrom('', "'", "''", "'=", "'\t", '='), fc.string({ unit, maxLength: 8 }))

@@ -34,6 +34,7 @@ describe('file layout', () => {
         ['semicolons', PLAIN_CSV.replaceAll(',', ';')],
         ['tabs', PLAIN_CSV.replaceAll(',', '\t')],
         ['padded cells', PLAIN_CSV.replaceAll(',', ' , ')],
+        ['padded quoted cells', PLAIN_CSV.replace(/Reef|Glassy/g, ' "$&" ')],
         ['CRLF', PLAIN_CSV.replaceAll('\n', '\r\n')],
         ['CR', PLAIN_CSV.replaceAll('\n', '\r')],
         ['a byte-order mark before a quote', `\uFEFF${PLAIN_CSV.replace('spot', '"spot"')}`],
@@ -102,6 +103,19 @@ test('a spot keeps its first spelling', () => {
     expect(rows[1].spotName).toBe('Harbour Wall');
 });
 
+test('reads a file with letters in another encoding, with a notice', () => {
+    const text = Buffer.from(`${PLAIN_CSV}Très bien`, 'latin1').toString();
+    expect(parseSessionCsv(text)).toMatchObject({
+        rows: [{ notes: 'Glassy' }, { notes: 'Tr\uFFFDs bien' }],
+        notices: [{ kind: 'unreadable-letters', line: 3, rowCount: 1 }],
+    });
+});
+
+test('reports a row between an unclosed quotation mark and a later inch mark', () => {
+    const text = joinLines(HEADER, buildLine('Reef', '"Epic'), buildLine('Point', 'On the 5\'10"'));
+    expect(parseSessionCsv(text).notices).toMatchObject([{ kind: 'rows-in-text', line: 2 }]);
+});
+
 describe('file errors', () => {
     test.each([
         ['empty', ' \n'],
@@ -110,7 +124,6 @@ describe('file errors', () => {
         ['.xlsx', 'PK\x03\x04\x14\0\uFFFD'],
         ['not a CSV', '%PDF-1.7\n'],
         ['not saved as UTF-8', Buffer.from(PLAIN_CSV, 'utf16le').toString()],
-        ['some letters', Buffer.from(`${PLAIN_CSV}Très bien`, 'latin1').toString()],
         ['5 MB', 'é'.repeat(MAX_CSV_BYTES / 2 + 1)],
         ['10,000 rows', buildLargeCsv(MAX_CSV_ROWS + 1)],
     ])('names the cause %j', (expectedText, text) => {
