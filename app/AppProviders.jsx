@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '../components/ErrorBoundary.jsx';
+import { ChartFontsProvider } from '../context/ChartFontsContext.jsx';
 import { ServicesContext } from '../context/ServicesContext.js';
 import { ThemeProvider } from '../context/ThemeContext.jsx';
 
@@ -13,7 +14,9 @@ export const AppProviders = ({ services, children }) => (
                 <ThemeProvider>
                     <StatusBar style="auto" />
                     <ServicesContext value={services}>
-                        <ErrorBoundary>{children}</ErrorBoundary>
+                        <ChartFontsProvider>
+                            <ErrorBoundary>{children}</ErrorBoundary>
+                        </ChartFontsProvider>
                     </ServicesContext>
                 </ThemeProvider>
             </KeyboardProvider>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { applyOpacity, RADII, SPACING } from '../constants/theme.js';
 import { useTheme } from '../context/ThemeContext.jsx';
+import { joinLabelParts } from '../utils/formatting.js';
 import { AppText } from './AppText.jsx';
 import { Card } from './Card.jsx';
 import { Icon } from './Icon.jsx';
@@ -20,7 +21,7 @@ export const Banner = ({
     const { color } = TONES[tone];
     return (
         <Card
-            label={[title, message, actionLabel].filter(Boolean).join(', ')}
+            label={joinLabelParts([title, message, actionLabel])}
             onPress={onPress}
             style={styles.banner}
         >

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,16 +10,18 @@ import { useCloseOnBlur } from './useCloseOnBlur.js';
 /** The strip of backdrop that stays tappable above the tallest sheet. */
 const MIN_BACKDROP_HEIGHT = 72;
 
-/** Opens when mounted. `sheetRef.current.hide()` animates it away, then calls `onClose`. */
-export const BottomSheet = ({ sheetRef, onClose, children }) => {
+/** Opens when mounted. `ref.current.hideSheet()` animates it away, then calls `onClose`. */
+export const BottomSheet = ({ ref, onClose, children }) => {
+    const sheetRef = useRef(null);
     const { colors } = useTheme();
     const styles = useStyles(createStyles);
     const maxHeight = useWindowDimensions().height - useSafeAreaInsets().top - MIN_BACKDROP_HEIGHT;
 
+    useImperativeHandle(ref, () => ({ hideSheet: () => sheetRef.current.hide() }));
     useCloseOnBlur(onClose);
     useEffect(() => {
         sheetRef.current.show();
-    }, [sheetRef]);
+    }, []);
 
     return (
         <ActionSheet

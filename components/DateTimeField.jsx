@@ -7,15 +7,24 @@ import { AppText } from './AppText.jsx';
 import { FieldFrame } from './FieldFrame.jsx';
 import { Column } from './Layout.jsx';
 
-/** `mode` is 'date', with a 'YYYY-MM-DD' value, or 'time', with an 'HH:mm' value. */
-export const DateTimeField = ({ label, mode, value, error, onChange, style }) => {
+function formatValue({ mode, value, uses24HourClock }) {
+    if (value === null) {
+        return `Choose a ${mode}`;
+    }
+    return mode === 'date'
+        ? formatLocalDate(value, 'EEE d MMM yyyy')
+        : formatClockTime(value, uses24HourClock);
+}
+
+/**
+ * `mode` is 'date', with a 'YYYY-MM-DD' value, or 'time', with an 'HH:mm' value. While `value` is
+ * null, the picker opens at `defaultValue`.
+ */
+export const DateTimeField = ({ label, mode, value, defaultValue, error, onChange, style }) => {
     const { DateTimePicker } = useServices();
     const uses24HourClock = use24HourClock();
     const [isPickerOpen, setIsPickerOpen] = useState(false);
-    const valueText =
-        mode === 'date'
-            ? formatLocalDate(value, 'EEE d MMM yyyy')
-            : formatClockTime(value, uses24HourClock);
+    const valueText = formatValue({ mode, value, uses24HourClock });
 
     const openPicker = () => {
         Keyboard.dismiss();
@@ -29,13 +38,15 @@ export const DateTimeField = ({ label, mode, value, error, onChange, style }) =>
     return (
         <Column fill style={style}>
             <FieldFrame label={label} valueText={valueText} error={error} onPress={openPicker}>
-                <AppText variant="input">{valueText}</AppText>
+                <AppText variant="input" color={value ? 'textPrimary' : 'accent'}>
+                    {valueText}
+                </AppText>
             </FieldFrame>
             {isPickerOpen && (
                 <DateTimePicker
                     title={label}
                     mode={mode}
-                    value={value}
+                    value={value ?? defaultValue}
                     uses24HourClock={uses24HourClock}
                     onConfirm={handleConfirm}
                     onCancel={() => setIsPickerOpen(false)}

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../constants/theme.js';
+import { joinLabelParts } from '../utils/formatting.js';
 import { AppText } from './AppText.jsx';
 import { Card } from './Card.jsx';
 import { Icon } from './Icon.jsx';
@@ -17,7 +18,7 @@ export const ListRow = ({
     Container = Card,
 }) => (
     <Container
-        label={label ?? [title, detail].filter(Boolean).join(', ')}
+        label={label ?? joinLabelParts([title, detail])}
         onPress={onPress}
         style={[styles.row, style]}
     >

@@ -9,11 +9,11 @@ export const OptionSheet = ({ title, options, selectedValue, onSelect, onClose }
     const sheetRef = useRef(null);
     const selectValue = (value) => {
         triggerSelectionHaptic();
-        sheetRef.current.hide();
+        sheetRef.current.hideSheet();
         onSelect(value);
     };
     return (
-        <BottomSheet sheetRef={sheetRef} onClose={onClose}>
+        <BottomSheet ref={sheetRef} onClose={onClose}>
             <AppText role="heading" variant="title" numberOfLines={2}>
                 {title}
             </AppText>

@@ -3,16 +3,19 @@ import { SPACING } from '../constants/theme.js';
 import { AppText } from './AppText.jsx';
 import { IconButton } from './IconButton.jsx';
 import { Column, Row } from './Layout.jsx';
+import { useCloseScreen } from './useCloseScreen.js';
 
 const MAX_LARGE_TITLE_LENGTH = 20;
 
 const getPushedTitleVariant = (title) =>
     title.length > MAX_LARGE_TITLE_LENGTH ? 'cardTitle' : 'title';
 
-/** With `onBack` it is the header of a pushed screen. `action` holds an IconButton's props. */
-export const ScreenHeader = ({ overline, title, onBack, backIcon = 'chevron-back', action }) => (
+const BackButton = ({ icon }) => <IconButton icon={icon} label="Back" onPress={useCloseScreen()} />;
+
+/** A pushed screen's header has a back button. `action` holds an IconButton's props. */
+export const ScreenHeader = ({ overline, title, isPushed, backIcon = 'chevron-back', action }) => (
     <Row gap="m" style={styles.header}>
-        {onBack && <IconButton icon={backIcon} label="Back" onPress={onBack} />}
+        {isPushed && <BackButton icon={backIcon} />}
         <Column fill>
             {overline && (
                 <AppText variant="overline" color="textMuted" numberOfLines={2}>
@@ -21,7 +24,7 @@ export const ScreenHeader = ({ overline, title, onBack, backIcon = 'chevron-back
             )}
             <AppText
                 role="heading"
-                variant={onBack ? getPushedTitleVariant(title) : 'screenTitle'}
+                variant={isPushed ? getPushedTitleVariant(title) : 'screenTitle'}
                 numberOfLines={2}
             >
                 {title}

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../constants/theme.js';
 import { useServices } from '../context/ServicesContext.js';
 import { formatSources } from '../utils/formatting.js';
-import { logBackgroundError } from '../utils/logging.js';
+import { logHandledError } from '../utils/logging.js';
 import { AppText } from './AppText.jsx';
 import { PressableScale } from './PressableScale.jsx';
 
@@ -15,7 +15,7 @@ export const SourceCredit = ({ source }) => {
         <PressableScale
             role="link"
             label={`${formatSources(source)}. Weather data by Open-Meteo.com`}
-            onPress={() => system.openUrl(PROVIDER_URL).catch(logBackgroundError)}
+            onPress={() => system.openUrl(PROVIDER_URL).catch(logHandledError)}
             style={styles.link}
         >
             <AppText variant="caption" color="textMuted">

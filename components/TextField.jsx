@@ -8,6 +8,7 @@ import { ThemedTextInput } from './ThemedTextInput.jsx';
 export const TextField = ({ label, value, error, lengthLimit, ...inputProps }) => {
     const inputRef = useRef(null);
     const [isFocused, setIsFocused] = useState(false);
+    const characterCount = [...value].length;
 
     return (
         <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current.focus()}>
@@ -27,11 +28,11 @@ export const TextField = ({ label, value, error, lengthLimit, ...inputProps }) =
                 {lengthLimit && (
                     <AppText
                         variant="caption"
-                        color={value.length > lengthLimit ? 'error' : 'textMuted'}
+                        color={characterCount > lengthLimit ? 'error' : 'textMuted'}
                         align="right"
                         isTabular
                     >
-                        {value.length} / {lengthLimit}
+                        {characterCount} / {lengthLimit}
                     </AppText>
                 )}
             </FieldFrame>

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { getErrorMessage } from '../utils/errorMessages.js';
 import { triggerErrorHaptic } from '../utils/haptics.js';
+import { logHandledError } from '../utils/logging.js';
 
 /** Tracks a user-started action. `runAction` ignores calls while one is in progress. */
 export function useAsyncAction(performAction) {
@@ -19,6 +20,7 @@ export function useAsyncAction(performAction) {
         try {
             await performAction(...actionArguments);
         } catch (error) {
+            logHandledError(error);
             triggerErrorHaptic();
             setErrorMessage(getErrorMessage(error));
         }

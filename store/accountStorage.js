@@ -1,6 +1,6 @@
 import { AppError, ERROR_REASONS } from '@swellback/domain';
 import mapValues from 'lodash/mapValues.js';
-import { logBackgroundError } from '../utils/logging.js';
+import { logHandledError } from '../utils/logging.js';
 import { getKeyKind, SCHEMAS_BY_KIND, STORAGE_VERSION } from './persistedSchema.js';
 
 function parseValue(kind, text) {
@@ -37,7 +37,7 @@ export function createAccountStorage(storage, uid) {
             const keys = await listKeys();
             // multiGet rejects as a whole when one value is unreadable.
             const texts = await Promise.all(
-                keys.map((key) => storage.getItem(prefix + key).catch(logBackgroundError)),
+                keys.map((key) => storage.getItem(prefix + key).catch(logHandledError)),
             );
             const valuesByKind = mapValues(SCHEMAS_BY_KIND, () => []);
             const corruptKeys = [];

@@ -27,6 +27,8 @@ export function createAccountStore({ nowMs, locale }) {
         ratingModelsBySpotId: {},
         /** 'granted', 'denied' or 'undetermined'. */
         notificationPermission: 'undetermined',
+        /** `user.pushToken` differs from this when another device registered last. */
+        devicePushToken: null,
     }));
 }
 

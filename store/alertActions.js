@@ -1,11 +1,14 @@
-import { logBackgroundError } from '../utils/logging.js';
+import { logHandledError } from '../utils/logging.js';
 
 export function createAlertActions({ store, services, writeQueue, forecastCache, signal }) {
     const { callables, push } = services;
 
     async function registerForPush() {
         const pushToken = await push.register();
-        store.setState({ notificationPermission: pushToken ? 'granted' : 'denied' });
+        store.setState({
+            devicePushToken: pushToken,
+            notificationPermission: pushToken ? 'granted' : 'denied',
+        });
         if (pushToken && pushToken !== store.getState().user?.pushToken && !signal.aborted) {
             await callables.setPushToken({ pushToken });
         }
@@ -26,7 +29,7 @@ export function createAlertActions({ store, services, writeQueue, forecastCache,
         async setAlertEnabled(spot, enabled) {
             if (enabled) {
                 // Without a token the alert is still recorded and listed in the app.
-                await registerForPush().catch(logBackgroundError);
+                await registerForPush().catch(logHandledError);
             }
             await callables.setAlertEnabled({ spotId: spot.id, enabled });
             if (enabled) {

@@ -1,7 +1,7 @@
 import { ERROR_REASONS, getDefaultUnits } from '@swellback/domain';
 import pTimeout from 'p-timeout';
 import { createStore } from 'zustand/vanilla';
-import { logBackgroundError } from '../utils/logging.js';
+import { logHandledError } from '../utils/logging.js';
 import { createAccountStorage } from './accountStorage.js';
 import { openAccount } from './openAccount.js';
 
@@ -21,8 +21,8 @@ export function createAuthStore(services) {
             stopWatchingAuth();
             getState().account?.stopSync();
             setState({ account: null });
-            await storage.removeItem(SIGNED_IN_UID_KEY).catch(logBackgroundError);
-            await auth.signOut().catch(logBackgroundError);
+            await storage.removeItem(SIGNED_IN_UID_KEY).catch(logHandledError);
+            await auth.signOut().catch(logHandledError);
         }
 
         async function eraseAccount(account) {
@@ -33,7 +33,7 @@ export function createAuthStore(services) {
         /** A deletion from this device ends in deleteAccount, once the auth user is gone too. */
         function handleProfileDeleted() {
             if (!getState().isDeletingAccount) {
-                eraseAccount(getState().account).catch(logBackgroundError);
+                eraseAccount(getState().account).catch(logHandledError);
             }
         }
 
@@ -64,7 +64,7 @@ export function createAuthStore(services) {
             } catch (error) {
                 // The server has just finished an interrupted deletion of this account.
                 if (error.reason === ERROR_REASONS.accountMissing) {
-                    await createAccountStorage(storage, uid).removeAll().catch(logBackgroundError);
+                    await createAccountStorage(storage, uid).removeAll().catch(logHandledError);
                 }
                 throw error;
             }
@@ -82,7 +82,7 @@ export function createAuthStore(services) {
                         await activateAccount(uid);
                     }
                 } catch (error) {
-                    logBackgroundError(error);
+                    logHandledError(error);
                 }
                 setState({ isRestoring: false });
             },
@@ -99,19 +99,19 @@ export function createAuthStore(services) {
                 if (!profile) {
                     return;
                 }
-                await storage
-                    .setItem(SIGNED_IN_UID_KEY, profile.user.uid)
-                    .catch(logBackgroundError);
+                await storage.setItem(SIGNED_IN_UID_KEY, profile.user.uid).catch(logHandledError);
                 await activateAccount(profile.user.uid, profile);
             },
 
             async signOut() {
-                const { user, connectionStatus } = getState().account.store.getState();
+                const { user, devicePushToken, connectionStatus } =
+                    getState().account.store.getState();
+                const ownsToken = devicePushToken !== null && devicePushToken === user?.pushToken;
                 // Offline, the server keeps the token, so the device also invalidates it.
-                if (user?.pushToken && connectionStatus !== 'offline') {
-                    await callables.setPushToken({ pushToken: null }).catch(logBackgroundError);
+                if (ownsToken && connectionStatus !== 'offline') {
+                    await callables.setPushToken({ pushToken: null }).catch(logHandledError);
                 }
-                push.unregister().catch(logBackgroundError);
+                push.unregister().catch(logHandledError);
                 await closeAccount();
             },
 

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@swellback/domain';
-import { logBackgroundError } from '../utils/logging.js';
+import { logHandledError } from '../utils/logging.js';
 import { watchState } from './accountStore.js';
 import { startRatingModelUpdates } from './ratingModels.js';
 import { createServerSync } from './serverSync.js';
@@ -12,9 +12,9 @@ export function startBackgroundSync(context, { actions, onAccountDeleted }) {
 
     function syncDeviceSettings() {
         if (store.getState().user) {
-            actions.syncLocale().catch(logBackgroundError);
-            actions.syncPushRegistration().catch(logBackgroundError);
-            actions.syncPlan().catch(logBackgroundError);
+            actions.syncLocale().catch(logHandledError);
+            actions.syncPushRegistration().catch(logHandledError);
+            actions.syncPlan().catch(logHandledError);
         }
     }
 

@@ -1,4 +1,4 @@
-import { logBackgroundError } from '../utils/logging.js';
+import { logHandledError } from '../utils/logging.js';
 
 const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 60_000;
@@ -36,7 +36,7 @@ export function createBackgroundTask(runTask, signal) {
             }
             retryDelayMs = FIRST_RETRY_DELAY_MS;
         } catch (error) {
-            logBackgroundError(error);
+            logHandledError(error);
             scheduleRetry();
         }
         isRunning = false;

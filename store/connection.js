@@ -1,6 +1,6 @@
 import { AppError, ERROR_REASONS } from '@swellback/domain';
 import pTimeout from 'p-timeout';
-import { logBackgroundError } from '../utils/logging.js';
+import { logHandledError } from '../utils/logging.js';
 
 /** How long the server may stay silent before the app presents itself as offline. */
 export const OFFLINE_DELAY_MS = 8_000;
@@ -37,7 +37,7 @@ export function createConnection({ store, database, signal }) {
     }
 
     function resetConnection() {
-        database.resetConnection().catch(logBackgroundError);
+        database.resetConnection().catch(logHandledError);
     }
 
     setStatus('connecting');

@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual.js';
-import { logBackgroundError } from '../utils/logging.js';
+import { logHandledError } from '../utils/logging.js';
 import { getKeyKind } from './persistedSchema.js';
 
 export const COLLECTION_NAMES = ['users', 'spots', 'alertRules', 'alertEvents', 'sessions'];
@@ -66,7 +66,7 @@ export function createDocumentCache({ accountStorage, valuesByKind, corruptKeys 
     function saveChanges() {
         const currentSave = lastSave.then(writeUnsavedShards);
         // This handler also lets a caller ignore the returned promise.
-        lastSave = currentSave.catch(logBackgroundError);
+        lastSave = currentSave.catch(logHandledError);
         return currentSave;
     }
 

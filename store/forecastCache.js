@@ -1,6 +1,6 @@
 import { getLocalDateTime, isForecastFresh, MINUTE_MS } from '@swellback/domain';
 import omit from 'lodash/omit.js';
-import { logBackgroundError } from '../utils/logging.js';
+import { logHandledError } from '../utils/logging.js';
 
 const MAX_RETRY_DELAY_MS = 30 * MINUTE_MS;
 const INITIAL_BACKOFF = { dueAtMs: 0, delayMs: MINUTE_MS };
@@ -30,7 +30,7 @@ export function createForecastCache({ store, services, accountStorage, documentV
         }));
         accountStorage
             .saveValues({ [getStorageKey(forecast.spotId)]: forecast })
-            .catch(logBackgroundError);
+            .catch(logHandledError);
     }
 
     async function fetchForecast(spotId, locationKey) {
@@ -41,7 +41,7 @@ export function createForecastCache({ store, services, accountStorage, documentV
                 setHasFailed(spotId, false);
             }
         } catch (error) {
-            logBackgroundError(error);
+            logHandledError(error);
             if (isCurrentLocation({ spotId, locationKey })) {
                 setHasFailed(spotId, true);
             }
@@ -104,7 +104,7 @@ export function createForecastCache({ store, services, accountStorage, documentV
             );
             store.setState({ forecastsBySpotId: omit(forecastsBySpotId, obsoleteSpotIds) });
             obsoleteSpotIds.forEach((spotId) =>
-                accountStorage.removeValue(getStorageKey(spotId)).catch(logBackgroundError),
+                accountStorage.removeValue(getStorageKey(spotId)).catch(logHandledError),
             );
         },
     };

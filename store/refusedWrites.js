@@ -1,4 +1,4 @@
-import { logBackgroundError } from '../utils/logging.js';
+import { logHandledError } from '../utils/logging.js';
 import { getKeyKind } from './persistedSchema.js';
 
 function getStorageKey({ collectionName, documentId, isUnreadable }) {
@@ -61,7 +61,7 @@ export function createRefusalList({ store, accountStorage }) {
 
         async dismissRefusal(write) {
             store.setState({ refusedWrites: listOtherRefusals(write) });
-            await accountStorage.removeValue(getStorageKey(write)).catch(logBackgroundError);
+            await accountStorage.removeValue(getStorageKey(write)).catch(logHandledError);
         },
     };
 }

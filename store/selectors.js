@@ -1,6 +1,8 @@
 import {
     addRatingPredictions,
     FREE_SPOT_LIMIT,
+    getEffectiveAlertRules,
+    getLocalDateTime,
     hasPremium,
     HOUR_MS,
     isSpotActive,
@@ -26,6 +28,11 @@ export function selectIsOffline(state) {
     return state.connectionStatus === 'offline';
 }
 
+/** Returns whether clocks in `timezone` currently show the same time as the device's. */
+export function selectIsDeviceTime({ nowMs, locale }, timezone) {
+    return getLocalDateTime(nowMs, timezone).time === getLocalDateTime(nowMs, locale.timezone).time;
+}
+
 export function selectHasPremium(state) {
     return hasPremium(state.user, state.nowMs);
 }
@@ -33,6 +40,10 @@ export function selectHasPremium(state) {
 export function selectIsSpotLocked({ user, spots, nowMs }, spotId) {
     // A new spot can arrive just before the user document that lists it as active.
     return spots.length > FREE_SPOT_LIMIT && !isSpotActive({ user, spotId, nowMs });
+}
+
+export function selectIsAlertOn(state, spotId) {
+    return getEffectiveAlertRules(state).some((rule) => rule.spotId === spotId);
 }
 
 export function selectCanChooseActiveSpots(state) {
@@ -50,8 +61,8 @@ export function selectForecast(state, spotId) {
     return endMs > state.nowMs ? forecast : null;
 }
 
-/** Returns why selectForecast gives null: 'offline', 'failed' or 'loading'. */
-export function selectMissingForecastCause(state, spotId) {
+/** Returns why a forecast is missing or outdated: 'offline', 'failed' or 'loading'. */
+export function selectForecastRequestStatus(state, spotId) {
     if (selectIsOffline(state)) {
         return 'offline';
     }

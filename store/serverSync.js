@@ -1,5 +1,5 @@
 import difference from 'lodash/difference.js';
-import { logBackgroundError } from '../utils/logging.js';
+import { logHandledError } from '../utils/logging.js';
 import { createBackgroundTask } from './backgroundTask.js';
 import { waitForResponse } from './connection.js';
 import { COLLECTION_NAMES, LOG_COLLECTION_NAMES } from './documentCache.js';
@@ -62,7 +62,7 @@ export function createServerSync(context, { onAccountDeleted }) {
         };
         const onDisconnect = () => reportsConnection && connection.reportDisconnect();
         const onError = (error) => {
-            logBackgroundError(error);
+            logHandledError(error);
             onDisconnect();
             const resubscribeTimer = setTimeout(
                 () => subscribeToCollection(collectionName),

@@ -25,7 +25,9 @@ function findSortedIndex(sessions, session) {
 
 function removeSessions(sessions, removedSessions) {
     const indexes = removedSessions.map((session) => findSortedIndex(sessions, session));
-    const ranges = indexes.map((index, rank) => sessions.slice(index + 1, indexes[rank + 1]));
+    const ranges = indexes.map((index, changeIndex) =>
+        sessions.slice(index + 1, indexes[changeIndex + 1]),
+    );
     return sessions.slice(0, indexes[0]).concat(...ranges);
 }
 
@@ -34,8 +36,8 @@ function insertSessions(sessions, addedSessions) {
         return addedSessions;
     }
     const indexes = addedSessions.map((session) => findSortedIndex(sessions, session));
-    const ranges = indexes.map((index, rank) =>
-        [addedSessions[rank]].concat(sessions.slice(index, indexes[rank + 1])),
+    const ranges = indexes.map((index, changeIndex) =>
+        [addedSessions[changeIndex]].concat(sessions.slice(index, indexes[changeIndex + 1])),
     );
     return sessions.slice(0, indexes[0]).concat(...ranges);
 }

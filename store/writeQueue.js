@@ -1,7 +1,7 @@
 import { AppError, ERROR_REASONS } from '@swellback/domain';
 import max from 'lodash/max.js';
 import sortBy from 'lodash/sortBy.js';
-import { logBackgroundError } from '../utils/logging.js';
+import { logHandledError } from '../utils/logging.js';
 import { createBackgroundTask } from './backgroundTask.js';
 import { applyWrite } from './documentView.js';
 import { createRefusalList } from './refusedWrites.js';
@@ -62,7 +62,7 @@ export function createWriteQueue(context, corruptKeys) {
             if (error.reason !== ERROR_REASONS.permissionDenied || signal.aborted) {
                 throw error;
             }
-            logBackgroundError(error);
+            logHandledError(error);
             refusalList.recordRefusal(write);
         }
         if (signal.aborted) {

@@ -7,6 +7,8 @@ import {
     normalizeBearing,
 } from '@swellback/domain';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const MODEL_NAMES = {
     meteofrance_wave: 'Météo-France MFWAM',
     era5_ocean: 'Copernicus ERA5',
@@ -31,9 +33,11 @@ export function formatCount(count, noun) {
 
 /** Formats minutes as '45 min', '2 h' or '1 h 45 min'. */
 export function formatDuration(durationMin) {
-    const hours = Math.floor(durationMin / 60);
-    const minutes = durationMin % 60;
-    return [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');
+    const hourCount = Math.floor(durationMin / 60);
+    const minuteCount = durationMin % 60;
+    return [hourCount && `${hourCount} h`, minuteCount && `${minuteCount} min`]
+        .filter(Boolean)
+        .join(' ');
 }
 
 /** Formats a bearing as 'WNW 301°'. */
@@ -51,11 +55,17 @@ export function joinDetails(...parts) {
     return parts.filter(Boolean).join(' · ');
 }
 
+/** Joins the non-empty parts into a screen-reader label. */
+export function joinLabelParts(parts) {
+    return parts.filter(Boolean).join(', ');
+}
+
 /** Formats a session as 'your 10/10 on 14 Oct'. */
 export function formatSessionReference(session, { timezone, nowMs }) {
     const sessionDate = getLocalDateTime(session.startAt, timezone).date;
     const todayDate = getLocalDateTime(nowMs, timezone).date;
-    return `your ${session.rating}/10 on ${formatPastDate(sessionDate, todayDate)}`;
+    const dateText = formatPastDate(sessionDate, todayDate).replaceAll(' ', NO_BREAK_SPACE);
+    return `your ${session.rating}/10 on ${dateText}`;
 }
 
 /** Formats an instant as '06:00', or as 'Mon 12 Jan 06:00' when it is not today. */

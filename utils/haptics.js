@@ -1,14 +1,14 @@
 import * as Haptics from 'expo-haptics';
-import { logBackgroundError } from './logging.js';
+import { logHandledError } from './logging.js';
 
 export function triggerSelectionHaptic() {
-    Haptics.selectionAsync().catch(logBackgroundError);
+    Haptics.selectionAsync().catch(logHandledError);
 }
 
 export function triggerSuccessHaptic() {
-    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(logBackgroundError);
+    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(logHandledError);
 }
 
 export function triggerErrorHaptic() {
-    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error).catch(logBackgroundError);
+    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error).catch(logHandledError);
 }

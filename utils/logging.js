@@ -1,4 +1,4 @@
-/** Records the failure of background work that is retried or can be skipped. */
-export function logBackgroundError(error) {
-    console.info(`Background task failed: ${error.message}`);
+/** Records a failure that the app retries, skips or has already shown to the user. */
+export function logHandledError(error) {
+    console.info(`Handled ${error.name}: ${error.message}`);
 }

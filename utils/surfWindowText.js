@@ -17,20 +17,23 @@ export function formatRatingRange(prediction) {
     return low === high ? String(low) : `${low}–${high}`;
 }
 
-/** Returns `{ when, why }`, such as 'Thu 08:00–11:00' and 'looks like your 10/10 on 14 Oct'. */
+/** Returns `{ timeText, reasonText }`, such as 'Thu 08:00–11:00' and 'looks like your 10/10 on 14 Oct'. */
 export function describeSurfWindow(surfWindow, { timezone, nowMs, uses24HourClock }) {
     const { kind, peakHour, firstHour, lastHour } = surfWindow;
     const dayName = formatDayName(peakHour.localDate, getLocalDateTime(nowMs, timezone).date);
     const times = [...new Set([firstHour, lastHour])].map((hour) =>
         formatHourTime(hour, uses24HourClock),
     );
-    const when = `${dayName} ${times.join('–')}`;
+    const timeText = `${dayName} ${times.join('–')}`;
     if (kind === 'predicted') {
         return {
-            when,
-            why: `is likely ${formatRatingRange(peakHour.prediction)} out of 10 for you`,
+            timeText,
+            reasonText: `is likely ${formatRatingRange(peakHour.prediction)} out of 10 for you`,
         };
     }
     const reference = formatSessionReference(peakHour.matchedSession, { timezone, nowMs });
-    return { when, why: `${kind === 'match' ? 'looks like' : 'comes closest to'} ${reference}` };
+    return {
+        timeText,
+        reasonText: `${kind === 'match' ? 'looks like' : 'comes closest to'} ${reference}`,
+    };
 }

@@ -3,8 +3,8 @@ import {
     canEnableAlert,
     ERROR_REASONS,
     getBestSessions,
-    getEffectiveAlertRules,
     getMaxAlertScore,
+    MIN_BEST_RATING,
 } from '@swellback/domain';
 import { useMemo } from 'react';
 import { AppText } from '../../components/AppText.jsx';
@@ -15,30 +15,44 @@ import { Spinner } from '../../components/Spinner.jsx';
 import { Toggle } from '../../components/Toggle.jsx';
 import { useAsyncAction } from '../../components/useAsyncAction.js';
 import { useAccountActions, useAccountState } from '../../context/AccountContext.js';
-import { selectIsSpotLocked, selectSpotSessions } from '../../store/selectors.js';
+import { selectIsAlertOn, selectIsSpotLocked, selectSpotSessions } from '../../store/selectors.js';
 import { formatCount } from '../../utils/formatting.js';
 import { AlertPreferences } from './AlertPreferences.jsx';
 
-function findBlockingNotice({ isLocked, bestSessionCount }) {
+function findBlockingNotice({ isLocked, sessions, bestSessionCount }) {
     if (isLocked) {
         return { icon: 'lock-closed', message: 'Locked on the free plan' };
     }
-    return bestSessionCount === 0 ? { message: 'Needs a session rated 8+' } : null;
+    if (bestSessionCount > 0) {
+        return null;
+    }
+    const hasHighRating = sessions.some((session) => session.rating >= MIN_BEST_RATING);
+    return {
+        message: hasHighRating
+            ? 'Your 8+ session has no conditions yet'
+            : 'Needs a session rated 8+',
+    };
 }
 
-export const AlertRuleCard = ({ spot }) => {
+/** `isExpanded` shows the preferences even while the alert is off. */
+export const AlertRuleCard = ({ spot, isExpanded }) => {
     const navigation = useNavigation();
     const { setAlertEnabled } = useAccountActions();
     const sessions = useAccountState((state) => selectSpotSessions(state, spot.id));
     const isLocked = useAccountState((state) => selectIsSpotLocked(state, spot.id));
-    const enabledRule = useAccountState((state) =>
-        getEffectiveAlertRules(state).find((rule) => rule.spotId === spot.id),
+    const rule = useAccountState((state) =>
+        state.alertRules.find(({ spotId }) => spotId === spot.id),
     );
+    const isOn = useAccountState((state) => selectIsAlertOn(state, spot.id));
     const isWithinLimit = useAccountState(({ user, alertRules, nowMs }) =>
         canEnableAlert({ user, alertRules, nowMs, spotId: spot.id }),
     );
     const bestSessions = useMemo(() => getBestSessions(sessions), [sessions]);
-    const notice = findBlockingNotice({ isLocked, bestSessionCount: bestSessions.length });
+    const notice = findBlockingNotice({
+        isLocked,
+        sessions,
+        bestSessionCount: bestSessions.length,
+    });
     const openPlan = () => navigation.navigate('Plan', { limit: 'alerts' });
 
     const { runAction, isBusy, errorMessage } = useAsyncAction((enabled) =>
@@ -61,7 +75,7 @@ export const AlertRuleCard = ({ spot }) => {
                         <InlineMessage tone="warning" {...notice} />
                     ) : (
                         <AppText variant="detail" color="textMuted">
-                            {enabledRule ? 'Matching' : 'Off ·'}{' '}
+                            {isOn ? 'Matching' : 'Off ·'}{' '}
                             {formatCount(bestSessions.length, 'session')} rated 8+
                         </AppText>
                     )}
@@ -69,18 +83,18 @@ export const AlertRuleCard = ({ spot }) => {
                 {isBusy && <Spinner />}
                 <Toggle
                     label={`Alerts for ${spot.name}`}
-                    isOn={Boolean(enabledRule)}
-                    disabled={notice !== null && !enabledRule}
+                    isOn={isOn}
+                    disabled={notice !== null && !isOn}
                     onChange={(enabled) =>
                         enabled && !isWithinLimit ? openPlan() : runAction(enabled)
                     }
                 />
             </Row>
             <InlineMessage tone="error" message={errorMessage} />
-            {enabledRule && !notice && (
+            {rule && !notice && (isOn || isExpanded) && (
                 <AlertPreferences
                     spot={spot}
-                    rule={enabledRule}
+                    rule={rule}
                     sessions={sessions}
                     maxScore={getMaxAlertScore(bestSessions)}
                 />

@@ -1,10 +1,10 @@
 import { getEffectiveAlertRules } from '@swellback/domain';
+import { FirstSyncGate } from '../../components/FirstSyncGate.jsx';
 import { Screen, ScreenScrollView } from '../../components/Screen.jsx';
 import { ScreenHeader } from '../../components/ScreenHeader.jsx';
 import { useAccountState } from '../../context/AccountContext.js';
 import { formatCount } from '../../utils/formatting.js';
 import { NoSpotsState } from '../spots/NoSpotsState.jsx';
-import { FirstSyncGate } from '../sync/FirstSyncGate.jsx';
 import { SyncBanner } from '../sync/SyncBanner.jsx';
 import { AlertList } from './AlertList.jsx';
 

@@ -1,7 +1,7 @@
 import { Banner } from '../../components/Banner.jsx';
 import { useAccountActions, useAccountState } from '../../context/AccountContext.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { logBackgroundError } from '../../utils/logging.js';
+import { logHandledError } from '../../utils/logging.js';
 
 export const PermissionBanner = () => {
     const { system } = useServices();
@@ -24,7 +24,7 @@ export const PermissionBanner = () => {
             message="Alerts only show up in the app."
             actionLabel={isDenied ? 'Open settings' : 'Turn on'}
             onPress={() =>
-                (isDenied ? system.openSettings() : registerForPush()).catch(logBackgroundError)
+                (isDenied ? system.openSettings() : registerForPush()).catch(logHandledError)
             }
         />
     );

@@ -29,7 +29,7 @@ const AlertEventRow = ({ event, spot }) => {
                 )
             }
             onPress={() =>
-                navigation.push('Forecast', { spotId: spot.id, hourTime: event.forecastHour })
+                navigation.navigate('Forecast', { spotId: spot.id, hourTime: event.forecastHour })
             }
         />
     );

@@ -1,4 +1,4 @@
-import { getBestSessions } from '@swellback/domain';
+import { MIN_BEST_RATING } from '@swellback/domain';
 import { Button } from '../../components/Button.jsx';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen.jsx';
 import { ScreenHeader } from '../../components/ScreenHeader.jsx';
@@ -12,27 +12,25 @@ export const SpotAlertsScreen = ({ navigation, route }) => {
     const { spotId } = route.params;
     const spot = useAccountState((state) => selectSpot(state, spotId));
     const sessions = useAccountState((state) => selectSpotSessions(state, spotId));
-    const needsSession = getBestSessions(sessions).length === 0;
+    const needsSession = sessions.every((session) => session.rating < MIN_BEST_RATING);
 
     if (!spot) {
         return <DeletedSpotScreen />;
     }
     return (
         <Screen>
-            <ScreenHeader
-                overline="Checked every 6 hours"
-                title="Alerts"
-                onBack={navigation.goBack}
-            />
+            <ScreenHeader overline="Checked every 6 hours" title="Alerts" isPushed />
             <ScreenScrollView hasFooter={needsSession}>
-                <AlertList spots={[spot]} />
+                <AlertList spots={[spot]} isExpanded />
             </ScreenScrollView>
             {needsSession && (
                 <ScreenFooter>
                     <Button
                         label="Log your best day here"
                         icon="create-outline"
-                        onPress={() => navigation.navigate('SessionEditor', { spotId })}
+                        onPress={() =>
+                            navigation.navigate('SessionEditor', { spotId, isPastDay: true })
+                        }
                     />
                 </ScreenFooter>
             )}

@@ -49,7 +49,7 @@ export const DayStrip = ({ days, selectedDate, onSelectDay }) => {
                         <AppText variant="detailStrong" {...SINGLE_LINE} style={styles.height}>
                             {formatHeightValue(waveHeightM, units)}
                             <AppText variant="caption" color="textMuted">
-                                {HEIGHT_UNITS[units.height].label}
+                                {waveHeightM === undefined ? '' : HEIGHT_UNITS[units.height].label}
                             </AppText>
                         </AppText>
                         <Column style={styles.score}>

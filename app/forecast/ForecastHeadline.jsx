@@ -19,9 +19,11 @@ export const ForecastHeadline = ({ spot, sessions, hours, onPressHour }) => {
     const uses24HourClock = use24HourClock();
 
     if (!sessions.some(isReadySession)) {
-        return (
-            <InlineMessage message="No match scores yet. Log a session here, even one from years ago." />
-        );
+        const advice =
+            sessions.length > 0
+                ? 'They appear once a session has its conditions.'
+                : 'Log a session here, even one from years ago.';
+        return <InlineMessage message={`No match scores yet. ${advice}`} />;
     }
     const surfWindow = findBestWindow(hours, nowMs);
     const usesFallback = hours.some((hour) => hour.matchedSession?.rating < MIN_BEST_RATING);
@@ -34,14 +36,14 @@ export const ForecastHeadline = ({ spot, sessions, hours, onPressHour }) => {
         <>
             {surfWindow ? (
                 <PressableScale
-                    label={`${prefix}${text.when} ${text.why}`}
+                    label={`${prefix}${text.timeText} ${text.reasonText}`}
                     onPress={() => onPressHour(surfWindow.peakHour)}
                     style={styles.headline}
                 >
                     <Icon size="small" {...WINDOW_ICONS[surfWindow.kind]} />
                     <AppText variant="detail" color="textMuted" style={styles.text}>
                         {prefix}
-                        <AppText variant="detailStrong">{text.when}</AppText> {text.why}
+                        <AppText variant="detailStrong">{text.timeText}</AppText> {text.reasonText}
                     </AppText>
                 </PressableScale>
             ) : (

@@ -43,7 +43,7 @@ export const ForecastScreen = ({ navigation, route }) => {
                     formatCount(sessions.length, 'session'),
                 )}
                 title={spot.name}
-                onBack={navigation.goBack}
+                isPushed
                 action={{
                     icon: 'pencil',
                     label: 'Edit spot',

@@ -24,12 +24,13 @@ export const ForecastWeek = ({ spot, sessions, scoredHours, tideEvents, initialH
 
     const findHour = (timeMs) => hours.find((hour) => hour.timeMs === timeMs);
     const currentHour = hours.find((hour) => hour.timeMs + HOUR_MS > nowMs);
-    const requestedHour = findHour(Date.parse(initialHourTime));
-    const initialHour = requestedHour ?? currentHour;
+    // An old cache may lack the requested hour, whose sheet then opens when the refresh arrives.
+    const requestedTimeMs = Date.parse(initialHourTime);
+    const initialHour = findHour(requestedTimeMs) ?? currentHour;
 
     const [visibleDate, setVisibleDate] = useState(initialHour.localDate);
-    const [selectedTimeMs, setSelectedTimeMs] = useState(requestedHour?.timeMs);
-    const [isSheetOpen, setIsSheetOpen] = useState(requestedHour !== undefined);
+    const [selectedTimeMs, setSelectedTimeMs] = useState(requestedTimeMs);
+    const [isSheetOpen, setIsSheetOpen] = useState(initialHourTime !== undefined);
     const selectedHour = findHour(selectedTimeMs);
 
     const openHour = useCallback((timeMs) => {
@@ -51,7 +52,7 @@ export const ForecastWeek = ({ spot, sessions, scoredHours, tideEvents, initialH
 
     return (
         <>
-            {Date.parse(initialHourTime) < hours[0].timeMs && (
+            {requestedTimeMs < hours[0].timeMs && (
                 <Banner
                     icon="time-outline"
                     title="That hour has passed"
@@ -66,6 +67,8 @@ export const ForecastWeek = ({ spot, sessions, scoredHours, tideEvents, initialH
             />
             <DayStrip days={days} selectedDate={visibleDate} onSelectDay={scrollToDay} />
             <Timeline
+                // A new first hour shifts every column, so the timeline reopens at `initialHour`.
+                key={`${hours[0].timeMs}/${hours.length}`}
                 ref={timelineRef}
                 spot={spot}
                 sessions={sessions}

@@ -7,7 +7,7 @@ import {
     isCompleteSnapshot,
     MATCH_SCORE,
 } from '@swellback/domain';
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { AppText } from '../../components/AppText.jsx';
 import { BottomSheet } from '../../components/BottomSheet.jsx';
 import { Tile } from '../../components/Card.jsx';
@@ -39,7 +39,6 @@ export const HourSheet = ({ spot, sessions, hour, onClose }) => {
     const navigation = useNavigation();
     const units = useUnits();
     const uses24HourClock = use24HourClock();
-    const sheetRef = useRef(null);
     const closestSessions = useMemo(
         () => findClosestSessions(hour.snapshot, sessions),
         [hour.snapshot, sessions],
@@ -47,11 +46,11 @@ export const HourSheet = ({ spot, sessions, hour, onClose }) => {
 
     const openSession = (sessionId) => {
         onClose();
-        navigation.push('SessionDetail', { sessionId });
+        navigation.navigate('SessionDetail', { sessionId });
     };
 
     return (
-        <BottomSheet sheetRef={sheetRef} onClose={onClose}>
+        <BottomSheet onClose={onClose}>
             <Row gap="m">
                 <Column fill>
                     <AppText variant="overline" color="textMuted">

@@ -1,7 +1,7 @@
 import { Button } from '../../components/Button.jsx';
 import { EmptyState } from '../../components/EmptyState.jsx';
 import { useAccountState } from '../../context/AccountContext.js';
-import { selectMissingForecastCause } from '../../store/selectors.js';
+import { selectForecastRequestStatus } from '../../store/selectors.js';
 import { ForecastSkeleton } from './ForecastSkeleton.jsx';
 import { useForecastRefresh } from './useForecastRefresh.jsx';
 
@@ -17,17 +17,17 @@ const MESSAGES = {
 };
 
 export const MissingForecast = ({ spot }) => {
-    const cause = useAccountState((state) => selectMissingForecastCause(state, spot.id));
+    const status = useAccountState((state) => selectForecastRequestStatus(state, spot.id));
     const { runAction, isBusy } = useForecastRefresh([spot]);
 
-    if (cause === 'loading') {
+    if (status === 'loading') {
         return <ForecastSkeleton label={MISSING_FORECAST_TITLES.loading} />;
     }
     return (
         <EmptyState
             icon="cloud-offline-outline"
-            title={MISSING_FORECAST_TITLES[cause]}
-            message={MESSAGES[cause]}
+            title={MISSING_FORECAST_TITLES[status]}
+            message={MESSAGES[status]}
         >
             <Button label="Try again" variant="secondary" isBusy={isBusy} onPress={runAction} />
         </EmptyState>

@@ -3,15 +3,15 @@ import sumBy from 'lodash/sumBy.js';
 import { useMemo, useState } from 'react';
 import { Button } from '../../components/Button.jsx';
 import { EmptyState } from '../../components/EmptyState.jsx';
+import { FirstSyncGate } from '../../components/FirstSyncGate.jsx';
 import { Column } from '../../components/Layout.jsx';
 import { Screen, ScreenScrollView } from '../../components/Screen.jsx';
 import { ScreenHeader } from '../../components/ScreenHeader.jsx';
 import { useAccountState } from '../../context/AccountContext.js';
-import { selectSpot, selectSpotSessions } from '../../store/selectors.js';
+import { selectIsSpotLocked, selectSpot, selectSpotSessions } from '../../store/selectors.js';
 import { formatCount, joinDetails } from '../../utils/formatting.js';
 import { memoizeByIdentity } from '../../utils/memoizeByIdentity.js';
 import { SnapshotProgressCard } from '../import/SnapshotProgressCard.jsx';
-import { FirstSyncGate } from '../sync/FirstSyncGate.jsx';
 import { SyncBanner } from '../sync/SyncBanner.jsx';
 import { ActivityCard } from './ActivityCard.jsx';
 import { FailedSnapshotsBanner } from './FailedSnapshotsBanner.jsx';
@@ -43,7 +43,14 @@ export const HistoryScreen = ({ navigation }) => {
     );
     const spotsById = useMemo(() => keyBy(spots, 'id'), [spots]);
 
-    const openSessionEditor = () => navigation.navigate('SessionEditor', { spotId });
+    const isFilterSpotLocked = useAccountState(
+        (state) => filterSpot !== null && selectIsSpotLocked(state, spotId),
+    );
+
+    const openSessionEditor = () =>
+        isFilterSpotLocked
+            ? navigation.navigate('Plan', { limit: 'spots' })
+            : navigation.navigate('SessionEditor', { spotId });
     const clearFilters = () => {
         setSpotId(null);
         setMinRating(null);

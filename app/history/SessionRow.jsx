@@ -10,7 +10,7 @@ import { RatingBadge } from '../../components/RatingBadge.jsx';
 import { SPACING } from '../../constants/theme.js';
 import { useAccountState, useUnits } from '../../context/AccountContext.js';
 import { selectIsOffline } from '../../store/selectors.js';
-import { describePendingSnapshot } from '../../utils/formatting.js';
+import { describePendingSnapshot, joinLabelParts } from '../../utils/formatting.js';
 
 function describeConditions({ session, spot, units, isOffline }) {
     if (session.snapshotState === 'ready') {
@@ -39,7 +39,7 @@ export const SessionRow = memo(function SessionRow({ session, spot, localDate })
 
     return (
         <Card
-            label={labelParts.filter(Boolean).join(', ')}
+            label={joinLabelParts(labelParts)}
             onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
             style={styles.row}
         >

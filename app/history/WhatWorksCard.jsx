@@ -3,7 +3,8 @@ import uniq from 'lodash/uniq.js';
 import { useMemo, useState } from 'react';
 import { AppText } from '../../components/AppText.jsx';
 import { Card } from '../../components/Card.jsx';
-import { InlineMessage } from '../../components/InlineMessage.jsx';
+import { Icon } from '../../components/Icon.jsx';
+import { ListRow } from '../../components/ListRow.jsx';
 import { SegmentedControl } from '../../components/SegmentedControl.jsx';
 import { useAccountState, useUnits } from '../../context/AccountContext.js';
 import { selectSpotSessions } from '../../store/selectors.js';
@@ -13,6 +14,7 @@ import { getRatingUnlockText } from '../forecast/ratingUnlockText.js';
 import { RatingChart } from './RatingChart.jsx';
 import { computeRatingTrend } from './ratingTrend.js';
 
+const TITLE = 'What works here';
 const MAX_POINT_COUNT = 150;
 
 const FACTORS = {
@@ -44,11 +46,12 @@ function describeTrend({ bestBin }, formatValue) {
     return `Best at ${valueRange}, averaging ${bestBin.rating.toFixed(1)}`;
 }
 
-/** A spot's ratings against one chosen factor. */
+/** A spot's ratings against one chosen factor. It starts as one row, to keep sessions in view. */
 export const WhatWorksCard = ({ spot }) => {
     const units = useUnits();
     const sessions = useAccountState((state) => selectSpotSessions(state, spot.id));
     const [factorName, setFactorName] = useState('waves');
+    const [isExpanded, setIsExpanded] = useState(false);
     const factor = FACTORS[factorName];
     const points = useMemo(
         () =>
@@ -64,20 +67,24 @@ export const WhatWorksCard = ({ spot }) => {
     );
 
     const unlockText = getRatingUnlockText(sessions);
+    const icon = <Icon name="analytics" size="large" color="rating" />;
     if (unlockText) {
-        return (
-            <Card title="What works here">
-                <InlineMessage
-                    icon="analytics-outline"
-                    message={`${unlockText} to see what drives your ratings.`}
-                />
-            </Card>
-        );
+        return <ListRow title={TITLE} detail={`${unlockText} to find out`} leading={icon} />;
     }
     const formatValue = (value) => factor.formatValue(value, units);
     const trend = computeRatingTrend(points);
+    if (!isExpanded) {
+        return (
+            <ListRow
+                title={TITLE}
+                detail={describeTrend(trend, formatValue)}
+                leading={icon}
+                onPress={() => setIsExpanded(true)}
+            />
+        );
+    }
     return (
-        <Card title="What works here" detail={`Last ${formatCount(points.length, 'session')}`}>
+        <Card title={TITLE} detail={`Last ${formatCount(points.length, 'session')}`}>
             <AppText variant="bodyStrong">{describeTrend(trend, formatValue)}</AppText>
             <RatingChart
                 label={`Ratings against ${factor.label.toLowerCase()}`}

@@ -10,8 +10,8 @@ const FEATURES = [
     { icon: 'eye', text: 'Review it before it’s saved' },
 ];
 
-export const ImportIntroduction = ({ filePicking, fileErrorMessage }) => {
-    const errorMessage = filePicking.errorMessage ?? fileErrorMessage;
+export const ImportIntroduction = ({ pickFileAction, fileErrorMessage }) => {
+    const errorMessage = pickFileAction.errorMessage ?? fileErrorMessage;
     return (
         <>
             <ScreenScrollView hasFooter>
@@ -30,8 +30,8 @@ export const ImportIntroduction = ({ filePicking, fileErrorMessage }) => {
                 <Button
                     label="Choose a file"
                     icon="folder-open-outline"
-                    isBusy={filePicking.isBusy}
-                    onPress={filePicking.runAction}
+                    isBusy={pickFileAction.isBusy}
+                    onPress={pickFileAction.runAction}
                 />
             </ScreenFooter>
         </>

@@ -8,26 +8,27 @@ import { ProgressBar } from '../../components/ProgressBar.jsx';
 import { ScreenFooter, ScreenScrollView } from '../../components/Screen.jsx';
 import { SkeletonCards } from '../../components/Skeleton.jsx';
 import { useAsyncAction } from '../../components/useAsyncAction.js';
+import { useDiscardGuard } from '../../components/useDiscardGuard.jsx';
 import { useAccountActions, useAccountState } from '../../context/AccountContext.js';
 import { selectIsOffline } from '../../store/selectors.js';
 import { formatCount } from '../../utils/formatting.js';
 import { ColumnsCard } from './ColumnsCard.jsx';
 import { ImportIntroduction } from './ImportIntroduction.jsx';
 import { PagedList } from './PagedList.jsx';
-import { PlanSummaryCard } from './PlanSummaryCard.jsx';
+import { ImportSummaryCard } from './ImportSummaryCard.jsx';
 import { QuestionCard } from './QuestionCard.jsx';
 import { SpotMappingCard } from './SpotMappingCard.jsx';
 import { useImportReview } from './useImportReview.js';
 
 /** Returns why the import cannot start yet, or null. */
-function findBlockingMessage({ parsedFile, options, spotMappings, plan }, isOffline) {
+function findBlockingMessage({ parsedFile, options, spotMappings, importPlan }, isOffline) {
     if (parsedFile.questions.some(({ key }) => options[key] === undefined)) {
         return 'Answer each question to continue.';
     }
     if (spotMappings.some(({ spot, isSkipped }) => !spot && !isSkipped)) {
         return 'Choose a spot for each name, or skip it.';
     }
-    if (plan.sessionValues.length === 0) {
+    if (importPlan.sessionValues.length === 0) {
         return 'There’s nothing new to import.';
     }
     return isOffline ? 'Importing needs a connection.' : null;
@@ -42,18 +43,19 @@ const renderRowError = ({ line, message }) => (
     </AppText>
 );
 
-/** `filePicking` is the useAsyncAction result that chooses another file. */
-export const ImportReview = ({ text, filePicking, onImported }) => {
+/** `pickFileAction` is the useAsyncAction result that chooses another file. */
+export const ImportReview = ({ text, pickFileAction, onImported }) => {
     const { importSessions } = useAccountActions();
     const isOffline = useAccountState(selectIsOffline);
     const review = useImportReview(text);
-    const { parsedFile, spotMappings, plan, options, updateOptions } = review;
+    const { parsedFile, spotMappings, importPlan, options, updateOptions } = review;
+    const { discardDialog } = useDiscardGuard(review.hasUserChoices);
     const [processedCount, setProcessedCount] = useState(0);
-    const importing = useAsyncAction(async () =>
-        onImported(await importSessions(plan.sessionValues, setProcessedCount)),
+    const importAction = useAsyncAction(async () =>
+        onImported(await importSessions(importPlan.sessionValues, setProcessedCount)),
     );
 
-    if (!plan) {
+    if (!importPlan) {
         return (
             <ScreenScrollView>
                 <SkeletonCards label="Reading the file" heights={[120, 180, 300]} />
@@ -66,7 +68,7 @@ export const ImportReview = ({ text, filePicking, onImported }) => {
     if (headers.length === 0) {
         return (
             <ImportIntroduction
-                filePicking={filePicking}
+                pickFileAction={pickFileAction}
                 fileErrorMessage={fileErrors[0].message}
             />
         );
@@ -87,7 +89,9 @@ export const ImportReview = ({ text, filePicking, onImported }) => {
                         onAnswer={(answer) => updateOptions({ [question.key]: answer })}
                     />
                 ))}
-                {parsedFile.rows.length > 0 && <PlanSummaryCard plan={plan} notices={notices} />}
+                {parsedFile.rows.length > 0 && (
+                    <ImportSummaryCard importPlan={importPlan} notices={notices} />
+                )}
                 {spotMappings.length > 0 && (
                     <SpotMappingCard
                         spots={review.spots}
@@ -95,9 +99,13 @@ export const ImportReview = ({ text, filePicking, onImported }) => {
                         onChooseSpot={review.chooseSpot}
                     />
                 )}
-                {plan.rowErrors.length > 0 && (
+                {importPlan.rowErrors.length > 0 && (
                     <Card title="Unusable rows" detail="Left out">
-                        <PagedList gap="s" items={plan.rowErrors} renderItem={renderRowError} />
+                        <PagedList
+                            gap="s"
+                            items={importPlan.rowErrors}
+                            renderItem={renderRowError}
+                        />
                     </Card>
                 )}
                 <ColumnsCard
@@ -111,27 +119,28 @@ export const ImportReview = ({ text, filePicking, onImported }) => {
                 <InlineMessage
                     tone="error"
                     message={
-                        importing.errorMessage &&
-                        `${importing.errorMessage} Nothing is imported twice.`
+                        importAction.errorMessage &&
+                        `${importAction.errorMessage} Nothing is imported twice.`
                     }
                 />
-                {importing.isBusy && (
+                {importAction.isBusy && (
                     <ProgressBar
                         label="Importing"
-                        fraction={processedCount / plan.sessionValues.length}
+                        fraction={processedCount / importPlan.sessionValues.length}
                     />
                 )}
                 <Button
                     label={
                         blockingMessage
                             ? 'Import'
-                            : `Import ${formatCount(plan.sessionValues.length, 'session')}`
+                            : `Import ${formatCount(importPlan.sessionValues.length, 'session')}`
                     }
                     disabled={blockingMessage !== null}
-                    isBusy={importing.isBusy || !review.isCurrent}
-                    onPress={importing.runAction}
+                    isBusy={importAction.isBusy || !review.isCurrent}
+                    onPress={importAction.runAction}
                 />
             </ScreenFooter>
+            {discardDialog}
         </>
     );
 };

@@ -16,7 +16,7 @@ export const ImportScreen = ({ navigation }) => {
     // `name` is 'introduction', 'review' or 'done'.
     const [step, setStep] = useState({ name: 'introduction' });
 
-    const filePicking = useAsyncAction(async () => {
+    const pickFileAction = useAsyncAction(async () => {
         const file = await files.pickFile();
         if (!file) {
             return;
@@ -30,7 +30,7 @@ export const ImportScreen = ({ navigation }) => {
     const pickAnotherAction = {
         icon: 'folder-open-outline',
         label: 'Choose another file',
-        onPress: filePicking.runAction,
+        onPress: pickFileAction.runAction,
     };
 
     return (
@@ -38,19 +38,19 @@ export const ImportScreen = ({ navigation }) => {
             <ScreenHeader
                 overline={step.fileName ?? 'From a spreadsheet'}
                 title="Import"
-                onBack={navigation.goBack}
+                isPushed
                 action={step.name === 'review' && pickAnotherAction}
             />
             {step.name === 'introduction' && (
                 <ImportIntroduction
-                    filePicking={filePicking}
+                    pickFileAction={pickFileAction}
                     fileErrorMessage={step.errorMessage}
                 />
             )}
             {step.name === 'review' && (
                 <ImportReview
                     text={step.text}
-                    filePicking={filePicking}
+                    pickFileAction={pickFileAction}
                     onImported={(addedCount) => setStep({ name: 'done', addedCount })}
                 />
             )}

@@ -6,7 +6,7 @@ import { selectIsSpotLocked } from '../../store/selectors.js';
 import { parseSessionCsvInChunks } from '../../utils/sessionCsv/index.js';
 import { buildImportPlan, mapSpotNames } from './importPlan.js';
 
-/** Returns the last value that `computeValue` resolved to, and whether it is for the current one. */
+/** Returns the last resolved value, and whether it came from the present `computeValue`. */
 function useAsyncValue(computeValue) {
     const [result, setResult] = useState({ value: null, source: null });
     useEffect(() => {
@@ -37,7 +37,7 @@ export function useImportReview(text) {
         () => mapSpotNames({ rows: parsedFile?.rows ?? [], spots, choices }),
         [parsedFile, spots, choices],
     );
-    const [plan, isPlanCurrent] = useAsyncValue(
+    const [importPlan, isImportPlanCurrent] = useAsyncValue(
         useCallback(
             async () =>
                 parsedFile &&
@@ -56,8 +56,9 @@ export function useImportReview(text) {
         options,
         parsedFile,
         spotMappings,
-        plan,
-        isCurrent: isParseCurrent && isPlanCurrent,
+        importPlan,
+        hasUserChoices: choices.size > 0 || Object.keys(options).length > 0,
+        isCurrent: isParseCurrent && isImportPlanCurrent,
         updateOptions: (fields) => setOptions({ ...options, ...fields }),
         chooseSpot: (key, spotId) => setChoices(new Map(choices).set(key, spotId)),
     };

@@ -9,10 +9,12 @@ import { OptionRow } from '../../components/OptionRow.jsx';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen.jsx';
 import { ScreenHeader } from '../../components/ScreenHeader.jsx';
 import { useAsyncAction } from '../../components/useAsyncAction.js';
+import { useCloseScreen } from '../../components/useCloseScreen.js';
 import { useAccountActions, useAccountState } from '../../context/AccountContext.js';
 import { formatCount } from '../../utils/formatting.js';
 
-export const ActiveSpotsScreen = ({ navigation }) => {
+export const ActiveSpotsScreen = () => {
+    const closeScreen = useCloseScreen();
     const { setActiveSpots } = useAccountActions();
     const spots = useAccountState((state) => state.spots);
     const sessionsBySpotId = useAccountState((state) => state.sessionsBySpotId);
@@ -21,7 +23,7 @@ export const ActiveSpotsScreen = ({ navigation }) => {
     );
     const { runAction, isBusy, errorMessage } = useAsyncAction(async () => {
         await setActiveSpots(selectedIds);
-        navigation.goBack();
+        closeScreen();
     });
 
     return (
@@ -29,7 +31,7 @@ export const ActiveSpotsScreen = ({ navigation }) => {
             <ScreenHeader
                 overline={`${selectedIds.length} of ${FREE_SPOT_LIMIT} chosen`}
                 title="Active spots"
-                onBack={navigation.goBack}
+                isPushed
             />
             <ScreenScrollView hasFooter>
                 <Card>

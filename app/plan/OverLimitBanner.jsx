@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { FREE_SPOT_LIMIT } from '@swellback/domain';
 import { Banner } from '../../components/Banner.jsx';
 import { useAccountState } from '../../context/AccountContext.js';
 import { selectCanChooseActiveSpots } from '../../store/selectors.js';
@@ -14,7 +15,7 @@ export const OverLimitBanner = () => {
             tone="warning"
             icon="lock-closed"
             title="Premium has ended"
-            message="Pick the 2 spots that stay active."
+            message={`Pick the ${FREE_SPOT_LIMIT} spots that stay active.`}
             actionLabel="Choose"
             onPress={() => navigation.navigate('ActiveSpots')}
         />

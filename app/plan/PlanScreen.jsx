@@ -1,3 +1,4 @@
+import { FREE_ALERT_LIMIT, FREE_SPOT_LIMIT } from '@swellback/domain';
 import { useState } from 'react';
 import { Banner } from '../../components/Banner.jsx';
 import { Button } from '../../components/Button.jsx';
@@ -5,6 +6,7 @@ import { InlineMessage } from '../../components/InlineMessage.jsx';
 import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen.jsx';
 import { ScreenHeader } from '../../components/ScreenHeader.jsx';
 import { useAsyncAction } from '../../components/useAsyncAction.js';
+import { useCloseScreen } from '../../components/useCloseScreen.js';
 import { useAccountActions, useAccountState } from '../../context/AccountContext.js';
 import { selectHasPremium } from '../../store/selectors.js';
 import { OverLimitBanner } from './OverLimitBanner.jsx';
@@ -13,8 +15,8 @@ import { UsageCard } from './UsageCard.jsx';
 import { useOffer } from './useOffer.js';
 
 const LIMIT_MESSAGES = {
-    spots: 'The free plan has room for 2 spots',
-    alerts: 'The free plan has alerts for 1 spot',
+    spots: `The free plan has room for ${FREE_SPOT_LIMIT} spots`,
+    alerts: `The free plan has alerts for ${FREE_ALERT_LIMIT} spot`,
 };
 
 const OUTCOME_MESSAGES = {
@@ -29,7 +31,8 @@ const OUTCOME_MESSAGES = {
 };
 
 /** Optional route parameter: the `limit` that led here, 'spots' or 'alerts'. */
-export const PlanScreen = ({ navigation, route }) => {
+export const PlanScreen = ({ route }) => {
+    const closeScreen = useCloseScreen();
     const { purchasePremium, restorePurchases } = useAccountActions();
     const isPremium = useAccountState(selectHasPremium);
     const offerState = useOffer();
@@ -49,7 +52,7 @@ export const PlanScreen = ({ navigation, route }) => {
             <ScreenHeader
                 overline={isPremium ? 'You’re on Premium' : 'You’re on the free plan'}
                 title="Plan"
-                onBack={navigation.goBack}
+                isPushed
             />
             <ScreenScrollView hasFooter>
                 {limitMessage && <Banner tone="warning" title={limitMessage} />}
@@ -60,9 +63,7 @@ export const PlanScreen = ({ navigation, route }) => {
             <ScreenFooter>
                 <InlineMessage {...OUTCOME_MESSAGES[attempt.outcome]} />
                 <InlineMessage tone="error" message={errorMessage} />
-                {isPremium && attempt.outcome && (
-                    <Button label="Continue" onPress={navigation.goBack} />
-                )}
+                {isPremium && attempt.outcome && <Button label="Continue" onPress={closeScreen} />}
                 {!isPremium && offerState.status === 'failed' && (
                     <Button label="Try again" onPress={offerState.loadOffer} />
                 )}

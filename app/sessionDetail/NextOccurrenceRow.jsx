@@ -24,17 +24,19 @@ export const NextOccurrenceRow = ({ session, spot }) => {
         return null;
     }
     const { hour, similarity } = occurrence;
-    const when = `${formatDayName(hour.localDate, todayDate)} ${formatHourTime(hour, uses24HourClock)}`;
+    const timeText = `${formatDayName(hour.localDate, todayDate)} ${formatHourTime(hour, uses24HourClock)}`;
     const isMatch = similarity >= MATCH_SCORE;
     return (
         <ListRow
-            title={isMatch ? `Coming again: ${when}` : 'Nothing like it this week'}
+            title={isMatch ? `Coming again: ${timeText}` : 'Nothing like it this week'}
             detail={
-                isMatch ? `The forecast is ${similarity}% similar` : `The closest hour is ${when}`
+                isMatch
+                    ? `The forecast is ${similarity}% similar`
+                    : `The closest hour is ${timeText}`
             }
             leading={<ScoreBadge score={similarity} />}
             onPress={() =>
-                navigation.push('Forecast', { spotId: spot.id, hourTime: hour.snapshot.time })
+                navigation.navigate('Forecast', { spotId: spot.id, hourTime: hour.snapshot.time })
             }
         />
     );

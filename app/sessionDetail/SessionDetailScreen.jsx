@@ -13,6 +13,7 @@ import { Column } from '../../components/Layout.jsx';
 import { Screen, ScreenScrollView } from '../../components/Screen.jsx';
 import { ScreenHeader } from '../../components/ScreenHeader.jsx';
 import { useAsyncAction } from '../../components/useAsyncAction.js';
+import { useCloseScreen } from '../../components/useCloseScreen.js';
 import {
     use24HourClock,
     useAccountActions,
@@ -21,6 +22,7 @@ import {
 import { selectSession, selectSpot } from '../../store/selectors.js';
 import { joinDetails } from '../../utils/formatting.js';
 import { SyncBanner } from '../sync/SyncBanner.jsx';
+import { AlertPromptRow } from './AlertPromptRow.jsx';
 import { MissingSessionScreen } from './MissingSessionScreen.jsx';
 import { NextOccurrenceRow } from './NextOccurrenceRow.jsx';
 import { SessionConditionsCard } from './SessionConditionsCard.jsx';
@@ -28,15 +30,16 @@ import { SessionSummaryCard } from './SessionSummaryCard.jsx';
 
 /** Route parameter: `sessionId`. */
 export const SessionDetailScreen = ({ navigation, route }) => {
+    const closeScreen = useCloseScreen();
     const { sessionId } = route.params;
     const { deleteSession } = useAccountActions();
     const uses24HourClock = use24HourClock();
     const session = useAccountState((state) => selectSession(state, sessionId));
     const spot = useAccountState((state) => selectSpot(state, session?.spotId));
     const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
-    const deletion = useAsyncAction(async () => {
+    const deleteAction = useAsyncAction(async () => {
         await deleteSession(sessionId);
-        navigation.goBack();
+        closeScreen();
     });
 
     if (!session) {
@@ -51,7 +54,7 @@ export const SessionDetailScreen = ({ navigation, route }) => {
                     formatClockTime(time, uses24HourClock),
                 )}
                 title={spot.name}
-                onBack={navigation.goBack}
+                isPushed
                 action={{
                     icon: 'pencil',
                     label: 'Edit session',
@@ -68,6 +71,7 @@ export const SessionDetailScreen = ({ navigation, route }) => {
                     </Card>
                 )}
                 {isReadySession(session) && <NextOccurrenceRow session={session} spot={spot} />}
+                <AlertPromptRow session={session} />
                 <Column fill />
                 <Button
                     label="Delete session"
@@ -81,8 +85,8 @@ export const SessionDetailScreen = ({ navigation, route }) => {
                     message="It leaves your history and stops counting towards matches. This can’t be undone."
                     confirmLabel="Delete"
                     isDestructive
-                    errorMessage={deletion.errorMessage}
-                    onConfirm={deletion.runAction}
+                    errorMessage={deleteAction.errorMessage}
+                    onConfirm={deleteAction.runAction}
                     onCancel={() => setIsDeleteDialogOpen(false)}
                 />
             )}

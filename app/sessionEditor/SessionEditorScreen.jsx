@@ -7,10 +7,11 @@ import { SessionForm } from './SessionForm.jsx';
 
 /**
  * Route parameters, all optional: `sessionId` to edit a session, `spotId` for the spot in view,
- * and `refusedWrite` to start from the input of a write that the server refused.
+ * `isPastDay` to ask for the date, and `refusedWrite` to start
+ * from the input of a write that the server refused.
  */
 export const SessionEditorScreen = ({ navigation, route }) => {
-    const { sessionId, spotId, refusedWrite } = route.params ?? {};
+    const { sessionId, spotId, isPastDay, refusedWrite } = route.params ?? {};
     // Edits are compared with the session as it was when the screen opened.
     const [session] = useState(
         useAccountState((state) => (sessionId ? selectSession(state, sessionId) : null)),
@@ -46,6 +47,7 @@ export const SessionEditorScreen = ({ navigation, route }) => {
             session={session}
             refusedWrite={refusedWrite}
             spotIdInView={spotId}
+            isPastDay={isPastDay}
         />
     );
 };

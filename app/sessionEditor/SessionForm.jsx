@@ -1,10 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import sortBy from 'lodash/sortBy.js';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button.jsx';
-import { Chip, ChipRow } from '../../components/Chip.jsx';
 import { InlineMessage } from '../../components/InlineMessage.jsx';
 import { Screen, ScreenFooter, useScrollContentStyle } from '../../components/Screen.jsx';
 import { ScreenHeader } from '../../components/ScreenHeader.jsx';
@@ -12,6 +9,7 @@ import { useAccountState } from '../../context/AccountContext.js';
 import { selectSpotSessions } from '../../store/selectors.js';
 import { BoardAndNotesCard } from './BoardAndNotesCard.jsx';
 import { RatingCard } from './RatingCard.jsx';
+import { SpotChips } from './SpotChips.jsx';
 import { TimingCard } from './TimingCard.jsx';
 import { useSessionForm } from './useSessionForm.js';
 
@@ -20,8 +18,7 @@ const CARET_CLEARANCE = 110;
 
 const BOTTOM_FIELD_NAMES = ['board', 'notes'];
 
-export const SessionForm = ({ spots, session, refusedWrite, spotIdInView }) => {
-    const navigation = useNavigation();
+export const SessionForm = ({ spots, session, ...formOptions }) => {
     const scrollViewRef = useRef(null);
     const contentStyle = useScrollContentStyle({ hasFooter: true });
     const { bottom } = useSafeAreaInsets();
@@ -37,14 +34,11 @@ export const SessionForm = ({ spots, session, refusedWrite, spotIdInView }) => {
     const form = useSessionForm({
         spots,
         session,
-        refusedWrite,
-        spotIdInView,
+        ...formOptions,
         onInvalid: scrollToErrors,
     });
-    const { input, errors, saving } = form;
+    const { input, errors, saveAction } = form;
     const sessionCount = useAccountState((state) => selectSpotSessions(state, input.spotId).length);
-    // The initially selected spot comes first, so that it is visible without scrolling.
-    const [firstSpotId] = useState(input.spotId);
 
     return (
         <Screen>
@@ -52,7 +46,7 @@ export const SessionForm = ({ spots, session, refusedWrite, spotIdInView }) => {
                 overline={session ? null : `Session ${sessionCount + 1} at this spot`}
                 title={session ? 'Edit session' : 'Log session'}
                 backIcon="close"
-                onBack={navigation.goBack}
+                isPushed
             />
             <KeyboardAwareScrollView
                 ref={scrollViewRef}
@@ -61,22 +55,11 @@ export const SessionForm = ({ spots, session, refusedWrite, spotIdInView }) => {
                 keyboardShouldPersistTaps="handled"
                 showsVerticalScrollIndicator={false}
             >
-                <ChipRow>
-                    {sortBy(spots, (spot) => spot.id !== firstSpotId).map((spot) => (
-                        <Chip
-                            key={spot.id}
-                            role="radio"
-                            label={spot.name}
-                            isSelected={spot.id === input.spotId}
-                            onPress={() => form.updateSpotOrDuration({ spotId: spot.id })}
-                        />
-                    ))}
-                    <Chip
-                        label="New spot"
-                        icon="add"
-                        onPress={() => navigation.navigate('SpotEditor')}
-                    />
-                </ChipRow>
+                <SpotChips
+                    selectableSpots={spots}
+                    selectedSpotId={input.spotId}
+                    onSelect={(spotId) => form.updateSpotOrDuration({ spotId })}
+                />
                 <InlineMessage tone="error" message={errors.spotId} />
                 <RatingCard
                     rating={input.rating}
@@ -94,8 +77,8 @@ export const SessionForm = ({ spots, session, refusedWrite, spotIdInView }) => {
             </KeyboardAwareScrollView>
             <KeyboardStickyView offset={{ opened: bottom }}>
                 <ScreenFooter>
-                    <InlineMessage tone="error" message={saving.errorMessage} />
-                    <Button label="Save session" onPress={saving.runAction} />
+                    <InlineMessage tone="error" message={saveAction.errorMessage} />
+                    <Button label="Save session" onPress={saveAction.runAction} />
                 </ScreenFooter>
             </KeyboardStickyView>
             {form.discardDialog}

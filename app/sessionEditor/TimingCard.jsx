@@ -1,4 +1,4 @@
-import { DURATION_RANGE_MIN } from '@swellback/domain';
+import { DURATION_MINUTES_RANGE } from '@swellback/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.jsx';
 import { Card } from '../../components/Card.jsx';
@@ -7,18 +7,20 @@ import { InlineMessage } from '../../components/InlineMessage.jsx';
 import { Row } from '../../components/Layout.jsx';
 import { StepSlider } from '../../components/StepSlider.jsx';
 import { SPACING } from '../../constants/theme.js';
-import { useAccountState } from '../../context/AccountContext.js';
+import { useAccountState, useTodayDate } from '../../context/AccountContext.js';
+import { selectIsDeviceTime } from '../../store/selectors.js';
 import { formatDuration } from '../../utils/formatting.js';
 
 const DURATION_STEP_MIN = 15;
 
 export const TimingCard = ({ input, errors, timezone, onChangeStart, onChangeDuration }) => {
-    const isDeviceZone = useAccountState((state) => state.locale.timezone === timezone);
+    const isDeviceTime = useAccountState((state) => selectIsDeviceTime(state, timezone));
+    const todayDate = useTodayDate(timezone);
     const { date, startTime, durationMin } = input;
     return (
         <Card
             title="When"
-            detail={isDeviceZone ? null : 'Local time at the spot'}
+            detail={isDeviceTime ? null : 'Local time at the spot'}
             style={styles.card}
         >
             <Row gap="s" align="flex-start">
@@ -26,6 +28,7 @@ export const TimingCard = ({ input, errors, timezone, onChangeStart, onChangeDur
                     label="Date"
                     mode="date"
                     value={date}
+                    defaultValue={todayDate}
                     error={errors.date}
                     onChange={(newDate) => onChangeStart({ date: newDate, startTime })}
                     style={styles.dateField}
@@ -49,7 +52,7 @@ export const TimingCard = ({ input, errors, timezone, onChangeStart, onChangeDur
                     label="Duration"
                     value={durationMin}
                     valueText={formatDuration(durationMin)}
-                    range={DURATION_RANGE_MIN}
+                    range={DURATION_MINUTES_RANGE}
                     step={DURATION_STEP_MIN}
                     onChange={onChangeDuration}
                 />

@@ -6,6 +6,9 @@ const START_STEP_MS = 5 * MINUTE_MS;
 const RECENT_SESSION_COUNT = 50;
 const RECENT_BOARD_COUNT = 4;
 
+/** The date starts unset, so that a remembered day cannot be saved as today by mistake. */
+const PAST_DAY_START = { date: null, startTime: '09:00' };
+
 export function convertSessionToInput(session, timezone) {
     const { spotId, durationMin, rating, board, notes } = session;
     const { date, time } = getLocalDateTime(session.startAt, timezone);
@@ -20,14 +23,16 @@ export function getJustEndedStart({ durationMin, timezone, nowMs }) {
 }
 
 /** Defaults to the spot in view or the last one surfed, with the last board and duration. */
-export function getNewSessionInput({ spots, sessions, spotIdInView, nowMs }) {
+export function getNewSessionInput({ spots, sessions, spotIdInView, isPastDay, nowMs }) {
     const [lastSession] = sessions;
     const findSpot = (spotId) => spots.find((spot) => spot.id === spotId);
     const spot = findSpot(spotIdInView) ?? findSpot(lastSession?.spotId) ?? spots[0];
     const durationMin = lastSession?.durationMin ?? DEFAULT_DURATION_MIN;
     return {
         spotId: spot.id,
-        ...getJustEndedStart({ durationMin, timezone: spot.timezone, nowMs }),
+        ...(isPastDay
+            ? PAST_DAY_START
+            : getJustEndedStart({ durationMin, timezone: spot.timezone, nowMs })),
         durationMin,
         rating: null,
         board: lastSession?.board ?? '',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { validateSessionInput } from '@swellback/domain';
 import { useState } from 'react';
 import { useAsyncAction } from '../../components/useAsyncAction.js';
+import { useCloseScreen } from '../../components/useCloseScreen.js';
 import { useFormState } from '../../components/useFormState.js';
 import { useAccountActions, useAccountState } from '../../context/AccountContext.js';
 import { useServices } from '../../context/ServicesContext.js';
@@ -13,15 +14,25 @@ import {
 } from './sessionFormInput.js';
 
 /** The state and saving of Log Session (`session` is null) and Edit Session. */
-export function useSessionForm({ spots, session, refusedWrite, spotIdInView, onInvalid }) {
+export function useSessionForm({
+    spots,
+    session,
+    refusedWrite,
+    spotIdInView,
+    isPastDay,
+    onInvalid,
+}) {
     const navigation = useNavigation();
+    const closeScreen = useCloseScreen();
     const { clock, system } = useServices();
     const { createSession, updateSession, dismissRefusedWrite } = useAccountActions();
     const sessions = useAccountState((state) => state.sessions);
     const deviceTimezone = useAccountState((state) => state.locale.timezone);
     // One id for every press of Save, so that a double tap cannot create a second session.
     const [sessionId] = useState(() => system.createId());
-    const [isStartAutomatic, setIsStartAutomatic] = useState(!session && !refusedWrite);
+    const [isStartAutomatic, setIsStartAutomatic] = useState(
+        !session && !refusedWrite && !isPastDay,
+    );
 
     const findSpot = (spotId) => spots.find((spot) => spot.id === spotId);
     const getTimezone = (spotId) => findSpot(spotId)?.timezone ?? deviceTimezone;
@@ -32,7 +43,13 @@ export function useSessionForm({ spots, session, refusedWrite, spotIdInView, onI
         }
         return session
             ? convertSessionToInput(session, getTimezone(session.spotId))
-            : getNewSessionInput({ spots, sessions, spotIdInView, nowMs: clock.getNowMs() });
+            : getNewSessionInput({
+                  spots,
+                  sessions,
+                  spotIdInView,
+                  isPastDay,
+                  nowMs: clock.getNowMs(),
+              });
     });
     const { input } = form;
     const timezone = getTimezone(input.spotId);
@@ -66,7 +83,7 @@ export function useSessionForm({ spots, session, refusedWrite, spotIdInView, onI
         }
     }
 
-    const saving = useAsyncAction(async () => {
+    const saveAction = useAsyncAction(async () => {
         const { values, errors } = validateSessionInput(input, {
             timezone,
             nowMs: clock.getNowMs(),
@@ -81,11 +98,11 @@ export function useSessionForm({ spots, session, refusedWrite, spotIdInView, onI
         triggerSuccessHaptic();
         form.allowExit();
         if (session) {
-            navigation.goBack();
+            closeScreen();
         } else {
             navigation.replace('SessionDetail', { sessionId });
         }
     });
 
-    return { ...form, timezone, saving, updateSpotOrDuration, updateStart };
+    return { ...form, timezone, saveAction, updateSpotOrDuration, updateStart };
 }

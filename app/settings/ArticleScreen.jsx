@@ -7,12 +7,12 @@ import { useAccountState } from '../../context/AccountContext.js';
 import { buildArticles } from './articles.js';
 
 /** Route parameter: `articleName`, a key of buildArticles' result. */
-export const ArticleScreen = ({ navigation, route }) => {
+export const ArticleScreen = ({ route }) => {
     const spots = useAccountState((state) => state.spots);
     const { overline, title, sections } = buildArticles(spots)[route.params.articleName];
     return (
         <Screen>
-            <ScreenHeader overline={overline} title={title} onBack={navigation.goBack} />
+            <ScreenHeader overline={overline} title={title} isPushed />
             <ScreenScrollView>
                 {sections.map(({ heading, text, textVariant }) => (
                     <Card key={heading}>

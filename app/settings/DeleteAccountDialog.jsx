@@ -8,9 +8,14 @@ import { formatCount } from '../../utils/formatting.js';
 
 const CONFIRMATION_WORD = 'DELETE';
 
+function describeLog({ hasSynced, spots, sessions }) {
+    return hasSynced
+        ? `${formatCount(spots.length, 'spot')}, ${formatCount(sessions.length, 'session')}`
+        : 'your spots, your sessions';
+}
+
 export const DeleteAccountDialog = ({ onCancel }) => {
-    const spotCount = useAccountState((state) => state.spots.length);
-    const sessionCount = useAccountState((state) => state.sessions.length);
+    const logDescription = useAccountState(describeLog);
     const { runAction, isBusy, errorMessage } = useAsyncAction(
         useAuthState((state) => state.deleteAccount),
     );
@@ -19,7 +24,7 @@ export const DeleteAccountDialog = ({ onCancel }) => {
     return (
         <Dialog
             title="Delete your account?"
-            message={`This erases ${formatCount(spotCount, 'spot')}, ${formatCount(sessionCount, 'session')} and your alerts for good. It doesn’t cancel a store subscription.`}
+            message={`This erases ${logDescription} and your alerts for good. It doesn’t cancel a store subscription.`}
             confirmLabel="Delete everything"
             canConfirm={typedText.trim().toUpperCase() === CONFIRMATION_WORD}
             isDestructive

@@ -14,13 +14,18 @@ import { SettingsGroup } from './SettingsGroup.jsx';
 import { SignOutDialog } from './SignOutDialog.jsx';
 import { UnitsCard } from './UnitsCard.jsx';
 
+const CONNECTION_TEXTS = { online: 'Up to date', connecting: 'Connecting…', offline: 'Offline' };
+
+function describeSyncStatus({ pendingWrites, refusedWrites, connectionStatus }) {
+    const unsyncedCount = pendingWrites.length + refusedWrites.length;
+    return unsyncedCount > 0 ? `${unsyncedCount} not synced` : CONNECTION_TEXTS[connectionStatus];
+}
+
 export const SettingsScreen = ({ navigation }) => {
     const planName = useAccountState(selectHasPremium) ? 'Premium' : 'Free';
     const sessionCount = useAccountState((state) => state.sessions.length);
-    const unsyncedCount = useAccountState(
-        (state) => state.pendingWrites.length + state.refusedWrites.length,
-    );
-    const exporting = useAsyncAction(useAccountActions().exportSessions);
+    const syncStatusText = useAccountState(describeSyncStatus);
+    const exportAction = useAsyncAction(useAccountActions().exportSessions);
     const [openDialogName, setOpenDialogName] = useState(null);
     const closeDialog = () => setOpenDialogName(null);
     const openArticle = (articleName) => navigation.navigate('Article', { articleName });
@@ -35,13 +40,13 @@ export const SettingsScreen = ({ navigation }) => {
             title: 'Export sessions',
             icon: 'share-outline',
             value: 'CSV',
-            isBusy: exporting.isBusy,
-            onPress: exporting.runAction,
+            isBusy: exportAction.isBusy,
+            onPress: exportAction.runAction,
         },
         {
             title: 'Sync',
             icon: 'cloud-outline',
-            value: unsyncedCount > 0 ? `${unsyncedCount} not synced` : 'Up to date',
+            value: syncStatusText,
             onPress: () => navigation.navigate('Sync'),
         },
     ];
@@ -84,7 +89,7 @@ export const SettingsScreen = ({ navigation }) => {
                 <UnitsCard />
                 <SyncBanner />
                 <SettingsGroup title="Your log" rows={logRows} />
-                <InlineMessage tone="error" message={exporting.errorMessage} />
+                <InlineMessage tone="error" message={exportAction.errorMessage} />
                 <SettingsGroup title="Account" rows={accountRows} />
                 <SettingsGroup title="About" rows={aboutRows} />
                 <AppText variant="detail" color="textMuted" align="center">

@@ -22,7 +22,7 @@ export const MapToolbar = ({ isSearching, onBack, onStartSearch, onSelectPlace, 
     const [query, setQuery] = useState('');
     const [isLocationUnavailable, setIsLocationUnavailable] = useState(false);
 
-    const locating = useAsyncAction(async () => {
+    const locateAction = useAsyncAction(async () => {
         const point = await location.requestCurrentPoint().catch(() => null);
         setIsLocationUnavailable(point === null);
         if (point) {
@@ -55,8 +55,8 @@ export const MapToolbar = ({ isSearching, onBack, onStartSearch, onSelectPlace, 
                 <IconButton
                     icon="locate"
                     label="Centre on my location"
-                    isBusy={locating.isBusy}
-                    onPress={locating.runAction}
+                    isBusy={locateAction.isBusy}
+                    onPress={locateAction.runAction}
                 />
             </Row>
             {isSearching && <PlaceResults query={query} onSelectPlace={onSelectPlace} />}

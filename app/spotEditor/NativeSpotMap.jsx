@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import { useTheme } from '../../context/ThemeContext.jsx';
-import { logBackgroundError } from '../../utils/logging.js';
+import { logHandledError } from '../../utils/logging.js';
 import { PinOverlay } from './PinOverlay.jsx';
 
 const convertToCoordinate = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
@@ -28,7 +28,7 @@ export const NativeSpotMap = ({ region, topInset, pin, onPressPoint, children })
         if (pin && isMapReady) {
             mapRef.current
                 .pointForCoordinate(convertToCoordinate(pin))
-                .then(setPinPosition, logBackgroundError);
+                .then(setPinPosition, logHandledError);
         }
     }, [pin, isMapReady]);
 

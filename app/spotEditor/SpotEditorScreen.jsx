@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Dialog } from '../../components/Dialog.jsx';
 import { useIsShortScreen } from '../../components/screenSize.js';
+import { useCloseScreen } from '../../components/useCloseScreen.js';
 import { useAccountState } from '../../context/AccountContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useStyles } from '../../context/ThemeContext.jsx';
@@ -13,6 +13,7 @@ import { DeleteSpotDialog } from './DeleteSpotDialog.jsx';
 import { FacingDial } from './FacingDial.jsx';
 import { getSpotRegion, getSurroundingRegion } from './mapRegions.js';
 import { MapToolbar } from './MapToolbar.jsx';
+import { SaveDialogs } from './SaveDialogs.jsx';
 import { SpotFormPanel } from './SpotFormPanel.jsx';
 import { useMapRegion } from './useMapRegion.js';
 import { useSearchMode } from './useSearchMode.js';
@@ -22,6 +23,7 @@ const TOOLBAR_HEIGHT = 64;
 
 /** Route parameters: `spotId` to edit a spot; optionally `newSpotId` and `suggestedName` to add one. */
 export const SpotEditorScreen = ({ navigation, route }) => {
+    const closeScreen = useCloseScreen();
     const { spotId, newSpotId, suggestedName } = route.params ?? {};
     const styles = useStyles(createStyles);
     const { SpotMap } = useServices();
@@ -38,7 +40,7 @@ export const SpotEditorScreen = ({ navigation, route }) => {
     const dropPin = ({ lat, lon }) => {
         endSearch();
         triggerSelectionHaptic();
-        form.saving.clearError();
+        form.saveAction.clearError();
         form.updateInput({ pin: { lat, lon } });
     };
 
@@ -74,7 +76,7 @@ export const SpotEditorScreen = ({ navigation, route }) => {
                 </SpotMap>
                 <MapToolbar
                     isSearching={isSearching}
-                    onBack={isSearching ? endSearch : navigation.goBack}
+                    onBack={isSearching ? endSearch : closeScreen}
                     onStartSearch={startSearch}
                     onSelectPlace={selectPlace}
                     onLocate={(point) => setRegion(getSurroundingRegion(point))}
@@ -83,15 +85,7 @@ export const SpotEditorScreen = ({ navigation, route }) => {
             {!isSearching && (
                 <SpotFormPanel form={form} onDelete={spot && (() => setIsDeleteDialogOpen(true))} />
             )}
-            {form.isMoveWarningOpen && (
-                <Dialog
-                    title="Move this spot?"
-                    message="The pin has moved more than 2 km. Past sessions keep the conditions they have; those won’t be fetched again."
-                    confirmLabel="Move spot"
-                    onConfirm={form.saving.runAction}
-                    onCancel={form.closeMoveWarning}
-                />
-            )}
+            <SaveDialogs form={form} />
             {isDeleteDialogOpen && (
                 <DeleteSpotDialog
                     spot={spot}

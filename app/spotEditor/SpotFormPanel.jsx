@@ -13,8 +13,8 @@ import { formatBearing, formatDirectionName } from '../../utils/formatting.js';
 /** `form` comes from useSpotForm. `onDelete` is given only for an existing spot. */
 export const SpotFormPanel = ({ form, onDelete }) => {
     const styles = useStyles(createStyles);
-    const { input, errors, saving, updateInput } = form;
-    const errorMessage = errors.pin ?? saving.errorMessage;
+    const { input, errors, saveAction, updateInput } = form;
+    const errorMessage = errors.pin ?? saveAction.errorMessage;
     const hint = input.pin
         ? `Wind from the ${formatDirectionName(reverseBearing(input.facingDeg))} is offshore here.`
         : 'Your spots are private to you.';
@@ -72,7 +72,11 @@ export const SpotFormPanel = ({ form, onDelete }) => {
             <Row gap="s">
                 {onDelete && <Button label="Delete" variant="destructive" onPress={onDelete} />}
                 <Column fill>
-                    <Button label="Save spot" isBusy={saving.isBusy} onPress={form.submitForm} />
+                    <Button
+                        label="Save spot"
+                        isBusy={saveAction.isBusy}
+                        onPress={form.submitForm}
+                    />
                 </Column>
             </Row>
         </Column>

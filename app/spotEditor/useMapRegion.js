@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useAccountState } from '../../context/AccountContext.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { logBackgroundError } from '../../utils/logging.js';
+import { logHandledError } from '../../utils/logging.js';
 import { getSpotRegion, getSurroundingRegion, WORLD_REGION } from './mapRegions.js';
 
 /**
@@ -18,10 +18,7 @@ export function useMapRegion(spot) {
         if (!spot) {
             location
                 .getKnownPoint()
-                .then(
-                    (point) => point && setRegion(getSurroundingRegion(point)),
-                    logBackgroundError,
-                );
+                .then((point) => point && setRegion(getSurroundingRegion(point)), logHandledError);
         }
     }, [location, spot]);
 

@@ -9,20 +9,24 @@ import {
 import pick from 'lodash/pick.js';
 import { useState } from 'react';
 import { useAsyncAction } from '../../components/useAsyncAction.js';
+import { useCloseScreen } from '../../components/useCloseScreen.js';
 import { useFormState } from '../../components/useFormState.js';
 import { useAccountActions, useAccountState } from '../../context/AccountContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { triggerSuccessHaptic } from '../../utils/haptics.js';
 
+const INITIAL_FACING_DEG = 270;
+
 function getInitialInput(spot, suggestedName) {
     return spot
         ? { ...pick(spot, ['name', 'notes', 'facingDeg']), pin: pick(spot, ['lat', 'lon']) }
-        : { name: suggestedName, notes: '', facingDeg: 270, pin: null };
+        : { name: suggestedName, notes: '', facingDeg: INITIAL_FACING_DEG, pin: null };
 }
 
 /** The state and saving of Add Spot (`spot` is null) and Edit Spot. */
 export function useSpotForm({ spot, newSpotId, suggestedName = '' }) {
     const navigation = useNavigation();
+    const closeScreen = useCloseScreen();
     const { system } = useServices();
     const { createSpot, updateSpot } = useAccountActions();
     // One id for every attempt, so that a retry cannot create a second spot.
@@ -31,13 +35,14 @@ export function useSpotForm({ spot, newSpotId, suggestedName = '' }) {
         canAddSpot({ user, nowMs, spotCount: spots.filter(({ id }) => id !== spotId).length }),
     );
     const form = useFormState(() => getInitialInput(spot, suggestedName));
-    const [isMoveWarningOpen, setIsMoveWarningOpen] = useState(false);
+    // 'move', 'facing' or null.
+    const [openDialogName, setOpenDialogName] = useState(null);
     const { pin } = form.input;
     const { values: details, errors } = validateFields(spotDetailsSchema, form.input);
     const openPlan = () => navigation.navigate('Plan', { limit: 'spots' });
 
-    const saving = useAsyncAction(async () => {
-        setIsMoveWarningOpen(false);
+    const saveAction = useAsyncAction(async () => {
+        setOpenDialogName(null);
         try {
             await (spot
                 ? updateSpot({ spot, details, point: pin })
@@ -51,7 +56,12 @@ export function useSpotForm({ spot, newSpotId, suggestedName = '' }) {
         }
         triggerSuccessHaptic();
         form.allowExit();
-        navigation.goBack();
+        // An arrow left at its initial bearing would invert the wind types on an east coast.
+        if (!spot && details.facingDeg === INITIAL_FACING_DEG) {
+            setOpenDialogName('facing');
+        } else {
+            closeScreen();
+        }
     });
 
     function submitForm() {
@@ -60,17 +70,17 @@ export function useSpotForm({ spot, newSpotId, suggestedName = '' }) {
         } else if (errors || !pin) {
             form.showErrors({ ...errors, pin: pin ? undefined : 'Tap the map to drop a pin' });
         } else if (spot && isMajorMove(spot, pin)) {
-            setIsMoveWarningOpen(true);
+            setOpenDialogName('move');
         } else {
-            saving.runAction();
+            saveAction.runAction();
         }
     }
 
     return {
         ...form,
-        saving,
+        saveAction,
         submitForm,
-        isMoveWarningOpen,
-        closeMoveWarning: () => setIsMoveWarningOpen(false),
+        openDialogName,
+        closeDialog: () => setOpenDialogName(null),
     };
 }

@@ -7,7 +7,7 @@ import { describeSurfWindow } from '../../utils/surfWindowText.js';
 import { HeadlineCard } from './HeadlineCard.jsx';
 
 const WINDOW_PRESENTATIONS = {
-    match: { overline: 'Next match', isHighlighted: true },
+    match: { overline: 'Best match this week', isHighlighted: true },
     predicted: { overline: 'Best predicted rating', figureColor: 'rating', figureIcon: 'star' },
     closest: { overline: 'Closest this week' },
 };
@@ -32,7 +32,7 @@ export const BestWindowCard = () => {
                 title="What’s the best day you remember?"
                 message="Log it and we’ll look out for the next one."
                 figureIcon="arrow-forward"
-                onPress={() => navigation.navigate('SessionEditor')}
+                onPress={() => navigation.navigate('SessionEditor', { isPastDay: true })}
             />
         );
     }
@@ -53,13 +53,13 @@ export const BestWindowCard = () => {
             <HeadlineCard
                 overline="This week"
                 title="Waiting for conditions"
-                message="Your best window appears here once they arrive."
+                message="Your best window needs a forecast and a session with its conditions."
             />
         );
     }
 
     const { spot, kind, peakValue, peakHour } = bestWindow;
-    const { when, why } = describeSurfWindow(bestWindow, {
+    const { timeText, reasonText } = describeSurfWindow(bestWindow, {
         timezone: spot.timezone,
         nowMs,
         uses24HourClock,
@@ -67,8 +67,8 @@ export const BestWindowCard = () => {
     return (
         <HeadlineCard
             {...WINDOW_PRESENTATIONS[kind]}
-            title={when}
-            message={`${spot.name} ${why}`}
+            title={timeText}
+            message={`${spot.name} ${reasonText}`}
             figure={String(Math.round(peakValue))}
             onPress={() =>
                 navigation.navigate('Forecast', {

@@ -6,6 +6,7 @@ import { Column, Row } from '../../components/Layout.jsx';
 import { Ripples } from '../../components/Ripples.jsx';
 import { FONTS, SPACING } from '../../constants/theme.js';
 import { useStyles } from '../../context/ThemeContext.jsx';
+import { joinLabelParts } from '../../utils/formatting.js';
 
 export const HeadlineCard = ({
     overline,
@@ -21,7 +22,7 @@ export const HeadlineCard = ({
     const getColor = (plainColor) => (isHighlighted ? 'onAccent' : plainColor);
     return (
         <Card
-            label={[overline, figure, title, message].filter(Boolean).join(', ')}
+            label={joinLabelParts([overline, figure, title, message])}
             onPress={onPress}
             style={[styles.card, isHighlighted && styles.highlightedCard]}
         >

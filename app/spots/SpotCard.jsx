@@ -20,19 +20,25 @@ import { useTheme } from '../../context/ThemeContext.jsx';
 import {
     selectForecast,
     selectIsSpotLocked,
-    selectMissingForecastCause,
+    selectForecastRequestStatus,
     selectScoredHours,
     selectSpotSessions,
 } from '../../store/selectors.js';
+import { joinLabelParts } from '../../utils/formatting.js';
 import { getScoreColors } from '../../utils/scoreColors.js';
 import { formatHourTime } from '../../utils/surfWindowText.js';
 import { MISSING_FORECAST_TITLES } from '../forecast/MissingForecast.jsx';
 import { CurrentConditions } from './CurrentConditions.jsx';
 import { describeCurrentConditions } from './describeCurrentConditions.js';
 
-function describeToday({ bestHour, hasReadySession, nowMs, uses24HourClock }) {
-    if (!bestHour) {
-        return hasReadySession ? 'No score today' : 'Log a session here to get scores';
+function describeToday({ bestHour, sessions, nowMs, uses24HourClock }) {
+    if (!sessions.some(isReadySession)) {
+        return sessions.length > 0
+            ? 'Scores need a session’s conditions'
+            : 'Log a session here to get scores';
+    }
+    if (!bestHour?.score) {
+        return bestHour ? 'No match today' : 'No score today';
     }
     const hasPassed = bestHour.timeMs + HOUR_MS <= nowMs;
     return `Best today ${hasPassed ? 'was' : 'at'} ${formatHourTime(bestHour, uses24HourClock)}`;
@@ -46,20 +52,18 @@ export const SpotCard = ({ spot }) => {
     const uses24HourClock = use24HourClock();
     const todayDate = useTodayDate(spot.timezone);
     const forecast = useAccountState((state) => selectForecast(state, spot.id));
-    const missingCause = useAccountState((state) => selectMissingForecastCause(state, spot.id));
+    const requestStatus = useAccountState((state) => selectForecastRequestStatus(state, spot.id));
     const scoredHours = useAccountState((state) => selectScoredHours(state, spot));
     const isLocked = useAccountState((state) => selectIsSpotLocked(state, spot.id));
-    const hasReadySession = useAccountState((state) =>
-        selectSpotSessions(state, spot.id).some(isReadySession),
-    );
+    const sessions = useAccountState((state) => selectSpotSessions(state, spot.id));
 
     const days = groupHoursByDay(scoredHours ?? [], todayDate);
     const { bestHour } = days[0];
     const conditions =
         forecast && describeCurrentConditions({ spot, forecast, nowMs, units, uses24HourClock });
     const subtitle = forecast
-        ? describeToday({ bestHour, hasReadySession, nowMs, uses24HourClock })
-        : MISSING_FORECAST_TITLES[missingCause];
+        ? describeToday({ bestHour, sessions, nowMs, uses24HourClock })
+        : MISSING_FORECAST_TITLES[requestStatus];
     const labelParts = [
         spot.name,
         isLocked && 'locked',
@@ -72,7 +76,7 @@ export const SpotCard = ({ spot }) => {
 
     return (
         <Card
-            label={labelParts.filter(Boolean).join(', ')}
+            label={joinLabelParts(labelParts)}
             onPress={() => navigation.navigate('Forecast', { spotId: spot.id })}
         >
             <Column gap="s">

@@ -10,7 +10,7 @@ import { formatCount } from '../../utils/formatting.js';
 import { describeWrite } from './describeWrite.js';
 import { RefusedWriteCard } from './RefusedWriteCard.jsx';
 
-export const SyncScreen = ({ navigation }) => {
+export const SyncScreen = () => {
     const { retryConnection } = useAccountActions();
     const spots = useAccountState((state) => state.spots);
     const pendingWrites = useAccountState((state) => state.pendingWrites);
@@ -32,7 +32,7 @@ export const SyncScreen = ({ navigation }) => {
             <ScreenHeader
                 overline={`${formatCount(changeCount, 'change')} not synced`}
                 title="Sync"
-                onBack={navigation.goBack}
+                isPushed
             />
             <ScreenScrollView>
                 {refusedWrites.length > 0 && <SectionTitle title="Couldn’t be saved" />}

@@ -25,7 +25,7 @@ export const SignInButtons = () => {
                 <Banner
                     tone="error"
                     title="Couldn’t sign you in"
-                    message="Check your connection."
+                    message={errorMessage}
                     actionLabel="Retry"
                     onPress={() => runAction(lastProvider)}
                 />

@@ -1,6 +1,6 @@
 import { collection, deleteDoc, doc, getDocs, onSnapshot, setDoc } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AppText } from '../../components/AppText.jsx';
 import { BottomSheet } from '../../components/BottomSheet.jsx';
 import { Button } from '../../components/Button.jsx';
@@ -76,7 +76,6 @@ const ProviderFaultGroup = ({ ownerFirestore }) => {
 };
 
 export const DevPanel = ({ emulators }) => {
-    const sheetRef = useRef(null);
     const devState = useDevStore();
     const { billing, callables } = useServices();
     const account = useAuthState((state) => state.account);
@@ -86,19 +85,19 @@ export const DevPanel = ({ emulators }) => {
         // Closing the panel stands in for returning from system settings.
         account?.actions.syncPushRegistration();
     };
-    const expiry = useAsyncAction(async () => {
+    const expiryAction = useAsyncAction(async () => {
         await billing.setEntitlementStatus(account.uid, 'expired');
         await callables.syncEntitlement();
         closePanel();
     });
-    const schedule = useAsyncAction(async () => {
+    const scheduleAction = useAsyncAction(async () => {
         await account.actions.syncPushRegistration();
         await httpsCallable(emulators.functions, 'runScheduleNow')();
         closePanel();
     });
 
     return (
-        <BottomSheet sheetRef={sheetRef} onClose={closePanel}>
+        <BottomSheet onClose={closePanel}>
             <AppText variant="title">Fakes</AppText>
             {SETTINGS.map(({ name, ...groupProps }) => (
                 <ChoiceGroup
@@ -109,20 +108,23 @@ export const DevPanel = ({ emulators }) => {
                 />
             ))}
             <ProviderFaultGroup ownerFirestore={emulators.ownerFirestore} />
-            <InlineMessage tone="error" message={expiry.errorMessage ?? schedule.errorMessage} />
+            <InlineMessage
+                tone="error"
+                message={expiryAction.errorMessage ?? scheduleAction.errorMessage}
+            />
             <Button
                 label="Expire Premium"
                 variant="secondary"
                 disabled={!account}
-                isBusy={expiry.isBusy}
-                onPress={expiry.runAction}
+                isBusy={expiryAction.isBusy}
+                onPress={expiryAction.runAction}
             />
             <Button
                 label="Run the schedule now"
                 variant="secondary"
                 disabled={!account}
-                isBusy={schedule.isBusy}
-                onPress={schedule.runAction}
+                isBusy={scheduleAction.isBusy}
+                onPress={scheduleAction.runAction}
             />
             <Button label="Done" onPress={closePanel} />
         </BottomSheet>

@@ -4,7 +4,7 @@ import { getDistance } from 'geolib';
 export const MAX_OCEAN_DISTANCE_KM = 25;
 
 /** A pin moved at most this far keeps its tide model and needs no warning. */
-const MAX_MINOR_MOVE_KM = 2;
+export const MAX_MINOR_MOVE_KM = 2;
 
 /** Returns the great-circle distance between two `{ lat, lon }` points. */
 export function computeDistanceKm(first, second) {

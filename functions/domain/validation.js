@@ -11,7 +11,7 @@ export const MAX_NOTES_LENGTH = 500;
 export const MAX_PLACE_QUERY_LENGTH = 80;
 export const MAX_SNAPSHOTS_PER_CALL = 200;
 export const RATING_RANGE = { min: 1, max: 10 };
-export const DURATION_RANGE_MIN = { min: 15, max: 600 };
+export const DURATION_MINUTES_RANGE = { min: 15, max: 600 };
 export const MIN_SCORE_RANGE = { min: 50, max: 95 };
 
 function createIntegerSchema({ min, max }, message) {
@@ -65,7 +65,7 @@ export const sessionInputSchema = z.object({
         .refine((date) => date >= EARLIEST_SESSION_DATE, 'Sessions can go back to 1 January 2017'),
     startTime: localTimeSchema,
     durationMin: createIntegerSchema(
-        DURATION_RANGE_MIN,
+        DURATION_MINUTES_RANGE,
         'Sessions can be 15 minutes to 10 hours long',
     ),
     rating: createIntegerSchema(RATING_RANGE, 'Rate this session from 1 to 10'),

@@ -6,7 +6,7 @@ beforeEach(() => {
     const recordWarning = (...values) => warnings.push(format(...values));
     jest.spyOn(console, 'error').mockImplementation(recordWarning);
     jest.spyOn(console, 'warn').mockImplementation(recordWarning);
-    // logBackgroundError reports the failures that tests cause on purpose.
+    // logHandledError reports the failures that tests cause on purpose.
     jest.spyOn(console, 'info').mockImplementation(() => {});
 });
 

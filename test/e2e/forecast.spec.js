@@ -36,7 +36,7 @@ test('the day strip follows the timeline', async ({ app, spot }) => {
 
 test('the hour sheet explains each of the six terms', async ({ app, account, spot }) => {
     await account.addMatchingSession(spot);
-    await app.pressButton(/^Next match, 100, /);
+    await app.pressButton(/^Best match this week, 100, /);
     await expect(app.getHeading('10:00 · Great match')).toBeVisible();
     await expect(app.getText(/^Same$/)).toHaveCount(6);
 });

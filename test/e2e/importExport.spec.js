@@ -51,7 +51,7 @@ test('an unknown spot name becomes a new spot', async ({ app, spot }) => {
     await app.pressButton('The Cove: Choose');
     await app.chooseOption('Add as a new spot');
     await app.dropPinAt('Nazaré');
-    await app.pressButton('Save spot');
+    await app.saveSpotFacingWest();
     await app.pressButton('Import 2 sessions');
     await app.pressButton('Open History');
     await expect(app.getSessionRows()).toHaveText([/The Cove/, /Supertubos/]);

@@ -1,6 +1,6 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
-    DURATION_RANGE_MIN,
+    DURATION_MINUTES_RANGE,
     HOUR_MS,
     MAX_BOARD_LENGTH,
     MAX_NOTES_LENGTH,
@@ -48,8 +48,8 @@ describe('fields', () => {
     test.each([
         { rating: RATING_RANGE.min },
         { rating: RATING_RANGE.max },
-        { durationMin: DURATION_RANGE_MIN.min },
-        { durationMin: DURATION_RANGE_MIN.max },
+        { durationMin: DURATION_MINUTES_RANGE.min },
+        { durationMin: DURATION_MINUTES_RANGE.max },
         { startAt: new Date('2017-01-01T00:00+14:00') },
         { snapshot: null, snapshotState: 'pending' },
         { snapshot: null, snapshotState: 'failed' },
@@ -83,8 +83,8 @@ describe('fields', () => {
         ['a start before 2017 in every zone', { startAt: new Date('2016-12-31T23:59+14:00') }],
         ['a future start', { startAt: new Date('2200-01-01') }],
         ['a string startAt', { startAt: '2025-10-14T07:00:00.000Z' }],
-        ['a short duration', { durationMin: DURATION_RANGE_MIN.min - 1 }],
-        ['a long duration', { durationMin: DURATION_RANGE_MIN.max + 1 }],
+        ['a short duration', { durationMin: DURATION_MINUTES_RANGE.min - 1 }],
+        ['a long duration', { durationMin: DURATION_MINUTES_RANGE.max + 1 }],
         ['a low rating', { rating: RATING_RANGE.min - 1 }],
         ['a high rating', { rating: RATING_RANGE.max + 1 }],
         ['a fractional rating', { rating: 7.5 }],

@@ -21,10 +21,15 @@ test('first-run screens', async ({ app }) => {
     await app.dropPinAt('Supertubos');
     await captureScreen(app, 'spot-add');
     await app.pressButton('Save spot');
+    await app.getButton('Adjust the arrow').waitFor();
+    await captureScreen(app, 'spot-facing-dialog');
+    await app.pressButton('Yes, it faces west');
     await app.getButton(/^Supertubos.*waves/).waitFor();
     await captureScreen(app, 'spots-no-sessions');
     await app.getSpotCard('Supertubos').click();
     await captureScreen(app, 'forecast-no-sessions');
     await app.pressButton('Alerts');
     await captureScreen(app, 'alerts-needs-session');
+    await app.pressButton('Log your best day here');
+    await captureScreen(app, 'session-past-day');
 });

@@ -33,6 +33,8 @@ test('history and logging screens', async ({ app, seededSpots }) => {
     await captureScreen(app, 'history-filter-sheet');
     await app.chooseOption(seededSpots[0].name);
     await captureScreen(app, 'history-spot');
+    await app.pressButton(/^What works here/);
+    await captureScreen(app, 'history-chart');
     await app.pressButton('Log session');
     await captureScreen(app, 'session-new');
     await app.rateSession(9);

@@ -1,6 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { DAY_MS, ERROR_REASONS, HOUR_MS, MINUTE_MS } from '@swellback/domain';
-import { selectForecast, selectMissingForecastCause } from '../../store/selectors.js';
+import { selectForecast, selectForecastRequestStatus } from '../../store/selectors.js';
 import { NOW_MS } from '../support/fixtures.js';
 import { waitForDelay } from '../support/store/fakeDevice.js';
 import {
@@ -80,7 +80,7 @@ test('a forecast whose last hour has passed is unavailable offline', async () =>
     device.setNetworkState('down');
     await reopenAppAfter(7 * DAY_MS);
     expect(getForecast()).toBeNull();
-    expect(selectMissingForecastCause(device.getState(), 'spot-1')).toBe('offline');
+    expect(selectForecastRequestStatus(device.getState(), 'spot-1')).toBe('offline');
 });
 
 test('concurrent refreshes share one request', async () => {

@@ -36,7 +36,7 @@ test('joinDetails omits empty parts', () => {
 test('formatSessionReference uses the spot’s date', () => {
     expect(
         formatSessionReference(buildSession(), { timezone: 'Pacific/Honolulu', nowMs: NOW_MS }),
-    ).toBe('your 10/10 on 13 Oct');
+    ).toBe('your 10/10 on 13\u00A0Oct');
 });
 
 test.each([

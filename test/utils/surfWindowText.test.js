@@ -22,15 +22,15 @@ function describeWindow(fields) {
 }
 
 test.each([
-    ['match', 'looks like your 10/10 on 14 Oct'],
-    ['closest', 'comes closest to your 10/10 on 14 Oct'],
+    ['match', 'looks like your 10/10 on 14\u00A0Oct'],
+    ['closest', 'comes closest to your 10/10 on 14\u00A0Oct'],
     ['predicted', 'is likely 7–9 out of 10 for you'],
 ])('a %s window "%s"', (kind, expectedText) => {
-    expect(describeWindow({ kind })).toEqual({ when: 'Thu 08:00', why: expectedText });
+    expect(describeWindow({ kind })).toEqual({ timeText: 'Thu 08:00', reasonText: expectedText });
 });
 
 test('a window of several hours gives their range', () => {
-    expect(describeWindow({ lastHour: { localTime: '11:00' } }).when).toBe('Thu 08:00–11:00');
+    expect(describeWindow({ lastHour: { localTime: '11:00' } }).timeText).toBe('Thu 08:00–11:00');
 });
 
 test.each([

@@ -1,5 +1,5 @@
 // Decisions that apply to a whole file, and the questions that only the surfer can answer.
-import { DURATION_RANGE_MIN } from '@swellback/domain';
+import { DURATION_MINUTES_RANGE } from '@swellback/domain';
 import { parseDecimal, quoteText } from './cellText.js';
 import { DATE_ORDERS, isAmbiguousDate } from './dates.js';
 import { findHeaderUnit, isUnitlessDuration } from './durations.js';
@@ -54,7 +54,7 @@ function inferDurationUnit(entries) {
     const hasValueTooLargeForHours = entries.some(
         ({ texts }) =>
             isUnitlessDuration(texts.durationMin) &&
-            parseDecimal(texts.durationMin) * 60 > DURATION_RANGE_MIN.max,
+            parseDecimal(texts.durationMin) * 60 > DURATION_MINUTES_RANGE.max,
     );
     return hasValueTooLargeForHours ? 'minutes' : 'hours';
 }

@@ -10,6 +10,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { applyOpacity, RADII } from '../../../constants/theme.js';
 import { use24HourClock, useUnits } from '../../../context/AccountContext.js';
 import { useStyles } from '../../../context/ThemeContext.jsx';
+import { joinLabelParts } from '../../../utils/formatting.js';
 import { formatHourTime } from '../../../utils/surfWindowText.js';
 
 const getWeekdayName = memoize((localDate) => formatLocalDate(localDate, 'EEEE'));
@@ -25,7 +26,7 @@ function describeHour(hour, { spot, tideEvent, units, uses24HourClock }) {
             : 'values missing',
         `${tideEvent?.type ?? snapshot.tideTrend} tide`,
     ];
-    return parts.filter(Boolean).join(', ');
+    return joinLabelParts(parts);
 }
 
 /** Transparent touch targets over the canvas, which also give each hour a screen-reader label. */

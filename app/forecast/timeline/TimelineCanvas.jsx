@@ -1,32 +1,14 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import {
-    Canvas,
-    createPicture,
-    Group,
-    Picture,
-    RoundedRect,
-    useFont,
-} from '@shopify/react-native-skia';
+import { Canvas, createPicture, Group, Picture, RoundedRect } from '@shopify/react-native-skia';
 import { HOUR_MS } from '@swellback/domain';
 import { memo, useMemo } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
-import { CHART_FONT_SIZES, RADII } from '../../../constants/theme.js';
+import { RADII } from '../../../constants/theme.js';
 import { use24HourClock, useAccountState, useUnits } from '../../../context/AccountContext.js';
+import { useChartFonts } from '../../../context/ChartFontsContext.jsx';
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { drawTimeline } from './drawTimeline.js';
 import { COLUMN_WIDTH, getTimeX, TIMELINE_HEIGHT } from './layout.js';
 import { createPainter } from './painter.js';
-
-function useChartFonts() {
-    const regular = useFont(Inter_400Regular, CHART_FONT_SIZES.value);
-    const strong = useFont(Inter_600SemiBold, CHART_FONT_SIZES.value);
-    const small = useFont(Inter_600SemiBold, CHART_FONT_SIZES.label);
-    return useMemo(
-        () => regular && strong && small && { regular, strong, small },
-        [regular, strong, small],
-    );
-}
 
 /**
  * Records the week once and translates it on the UI thread. The canvas is only as wide as the

@@ -4,7 +4,8 @@ import { AppText } from '../../../components/AppText.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Row } from '../../../components/Layout.jsx';
 import { SPACING } from '../../../constants/theme.js';
-import { use24HourClock } from '../../../context/AccountContext.js';
+import { use24HourClock, useAccountState } from '../../../context/AccountContext.js';
+import { selectIsDeviceTime } from '../../../store/selectors.js';
 
 function describeDaylight({ spot, hours, localDate, uses24HourClock }) {
     const range = getDaylightRange(localDate, spot);
@@ -24,10 +25,17 @@ export const TimelineHeader = ({ spot, hours, localDate }) => {
         localDate,
         uses24HourClock: use24HourClock(),
     });
+    const isDeviceTime = useAccountState((state) => selectIsDeviceTime(state, spot.timezone));
     return (
         <Row gap="xs" style={styles.header}>
             <AppText variant="detailStrong" numberOfLines={1} style={styles.date}>
-                {formatLocalDate(localDate, 'EEEE d MMM')}
+                {formatLocalDate(localDate, isDeviceTime ? 'EEEE d MMM' : 'EEE d MMM')}
+                {!isDeviceTime && (
+                    <AppText variant="detail" color="textMuted">
+                        {' '}
+                        · local
+                    </AppText>
+                )}
             </AppText>
             <Icon name="sunny-outline" size="small" color="textMuted" />
             <AppText variant="detail" color="textMuted" aria-label={`Daylight: ${daylightText}`}>

@@ -32,7 +32,8 @@ function drawTime(painter, { hour, x }, { colors, uses24HourClock, currentHourMs
 
 function drawMatch(painter, { hour, x }, { colors }) {
     const top = ROWS.match.contentTop;
-    const { fill, textColorName } = getScoreColors(hour.score, colors);
+    // A night hour is never a match, so it shows its score without a match's colour.
+    const { fill, textColorName } = getScoreColors(hour.isDaylight ? hour.score : null, colors);
     painter.drawBox({ ...CELL, x, top, height: 28, color: fill });
     painter.drawText(String(hour.score ?? MISSING_VALUE), {
         x,

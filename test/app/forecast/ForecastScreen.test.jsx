@@ -50,7 +50,7 @@ test('today in Hawaii is 10 July when UTC has reached the 11th', async () => {
         spots: [buildSpot({ timezone: 'Pacific/Honolulu' })],
     });
     expect(screen.getByRole('tab', { name: /^Friday/, selected: true })).toHaveTextContent(/Today/);
-    expect(screen.getByText('Friday 10 Jul')).toBeOnTheScreen();
+    expect(screen.getByText('Fri 10 Jul · local')).toBeOnTheScreen();
 });
 
 test('an hour with null wind has no score', async () => {

@@ -61,6 +61,7 @@ test('the rating chart draws one point per session', async () => {
         }),
     );
     await openHistory({ sessions });
+    await pressButton(/^What works here/);
     const chart = screen.getByLabelText('Ratings against waves');
     const [plot] = chart.findAll(({ props }) => props.onLayout);
     fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 300, height: 132 } } });

@@ -50,12 +50,25 @@ test('exporting shares a dated CSV file', async () => {
     });
 });
 
-test('signing out clears the push token', async () => {
-    const { callables } = await openSettings({ userFields: { pushToken: 'push-token' } });
+async function confirmSignOut() {
     await pressButton('Sign out');
     fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
     await advanceTime();
+}
+
+test('signing out clears this device’s push token', async () => {
+    const { callables } = await openSettings({
+        userFields: { pushToken: 'push-token' },
+        overrides: { push: { getPermissionStatus: async () => 'granted' } },
+    });
+    await confirmSignOut();
     expect(callables.setPushToken).toHaveBeenCalledWith({ pushToken: null });
+});
+
+test('signing out keeps another device’s push token', async () => {
+    const { callables } = await openSettings({ userFields: { pushToken: 'other-token' } });
+    await confirmSignOut();
+    expect(callables.setPushToken).not.toHaveBeenCalled();
 });
 
 test('deleting the account needs the typed confirmation', async () => {

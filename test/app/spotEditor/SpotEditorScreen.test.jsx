@@ -55,6 +55,44 @@ describe('saving', () => {
         );
     });
 
+    test('asks about an arrow that was never moved', async () => {
+        await openAddSpot();
+        await saveNewSpot();
+        expect(screen.getByRole('heading', { name: /Does it face west/ })).toBeOnTheScreen();
+    });
+
+    test('closes without a question once the arrow has been moved', async () => {
+        await openAddSpot();
+        await dropPin();
+        fireEvent(screen.getByLabelText('Facing direction'), 'accessibilityAction', {
+            nativeEvent: { actionName: 'increment' },
+        });
+        await saveNewSpot();
+        expect(screen.getByRole('heading', { name: 'Spots' })).toBeOnTheScreen();
+    });
+
+    test('selects the new spot in the session form that opened it', async () => {
+        await renderApp();
+        await pressButton('Log session');
+        await pressButton('New spot');
+        await saveNewSpot();
+        await pressButton('Yes, it faces west');
+        expect(screen.getByRole('radio', { name: 'Praia do Norte' })).toBeChecked();
+    });
+
+    test('does not close another screen when the response is late', async () => {
+        const { callables } = await openEditSpot();
+        callables.moveSpot.mockReturnValue(
+            new Promise((resolve) => setTimeout(resolve, 5_000, { spot: buildSpot() })),
+        );
+        await dropPin();
+        for (const label of ['Save spot', 'Move spot', 'Back', 'Discard']) {
+            await pressButton(label);
+        }
+        await advanceTime(5_000);
+        expect(screen.getByRole('button', { name: 'Edit spot' })).toBeOnTheScreen();
+    });
+
     test('keeps the form when the pin has no ocean data', async () => {
         await openAddSpot({
             overrides: { callables: { createSpot: createFailingMock(ERROR_REASONS.noOceanData) } },

@@ -4,6 +4,7 @@ import { buildSpot } from '../../support/fixtures.js';
 import {
     createFailingMock,
     disconnectNetwork,
+    moveSlider,
     pressButton,
     renderApp,
 } from '../../support/render/index.jsx';
@@ -23,7 +24,7 @@ test('an empty log asks for the best remembered day', async () => {
 test('the best window opens its hour', async () => {
     const getHourOverrides = (hourIndex) => (hourIndex === 34 ? {} : { waveHeightM: 4 });
     await renderApp({ forecastOptions: { getHourOverrides } });
-    await pressButton(/^Next match, 100, Wed 10:00/);
+    await pressButton(/^Best match this week, 100, Wed 10:00/);
     expect(screen.getByRole('heading', { name: '10:00 · Great match' })).toBeOnTheScreen();
 });
 
@@ -67,4 +68,13 @@ test('a card without a cached forecast says so offline', async () => {
     const getForecast = createFailingMock(ERROR_REASONS.unreachable);
     await disconnectNetwork(await renderApp({ overrides: { callables: { getForecast } } }));
     expect(getSpotCard()).toHaveAccessibleName(/Forecast unavailable offline/);
+});
+
+test('the remembered best day cannot be saved without a date', async () => {
+    const { database } = await renderApp({ sessions: [] });
+    await pressButton(/best day you remember/);
+    moveSlider('Rating', 10);
+    await pressButton('Save session');
+    expect(screen.getByRole('button', { name: 'Date, Choose a date' })).toBeOnTheScreen();
+    expect(database.commitWrite).not.toHaveBeenCalled();
 });

@@ -86,9 +86,15 @@ export class AppDriver {
             .click();
     }
 
+    /** Saves a new spot whose arrow has not been moved. */
+    async saveSpotFacingWest() {
+        await this.pressButton('Save spot');
+        await this.pressButton('Yes, it faces west');
+    }
+
     async addSpot(placeName) {
         await this.dropPinAt(placeName);
-        await this.pressButton('Save spot');
+        await this.saveSpotFacingWest();
         await expect(this.getSpotCard(placeName)).toBeVisible();
     }
 

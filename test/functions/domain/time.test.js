@@ -1,5 +1,5 @@
 import {
-    DURATION_RANGE_MIN,
+    DURATION_MINUTES_RANGE,
     formatIsoTime,
     getMidpointHour,
     HOUR_MS,
@@ -24,7 +24,7 @@ test('a session early on 1 January 2017 in Sydney uses the first hour with condi
 
 test('the midpoint hour is a whole hour within 30 minutes of the midpoint', () => {
     fc.assert(
-        fc.property(timeMsArbitrary, fc.integer(DURATION_RANGE_MIN), (startMs, durationMin) => {
+        fc.property(timeMsArbitrary, fc.integer(DURATION_MINUTES_RANGE), (startMs, durationMin) => {
             const startAt = formatIsoTime(startMs);
             const hourMs = Date.parse(getMidpointHour({ startAt, durationMin }));
             const midpointMs = startMs + (durationMin * MINUTE_MS) / 2;

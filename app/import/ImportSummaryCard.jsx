@@ -4,11 +4,11 @@ import { Card, Tile } from '../../components/Card.jsx';
 import { InlineMessage } from '../../components/InlineMessage.jsx';
 import { Row } from '../../components/Layout.jsx';
 
-export const PlanSummaryCard = ({ plan, notices }) => {
+export const ImportSummaryCard = ({ importPlan, notices }) => {
     const totals = [
-        { label: 'To import', count: plan.sessionValues.length, color: 'accent' },
-        { label: 'Logged before', count: plan.duplicateCount, color: 'textPrimary' },
-        { label: 'Unusable', count: plan.rowErrors.length, color: 'warning' },
+        { label: 'To import', count: importPlan.sessionValues.length, color: 'accent' },
+        { label: 'Logged before', count: importPlan.duplicateCount, color: 'textPrimary' },
+        { label: 'Unusable', count: importPlan.rowErrors.length, color: 'warning' },
     ];
     return (
         <Card title="Nothing is saved yet">

@@ -1,8 +1,8 @@
-import { Button } from '../../components/Button.jsx';
-import { EmptyState } from '../../components/EmptyState.jsx';
-import { SkeletonCards } from '../../components/Skeleton.jsx';
-import { useAccountActions, useAccountState } from '../../context/AccountContext.js';
-import { selectIsOffline } from '../../store/selectors.js';
+import { Button } from './Button.jsx';
+import { EmptyState } from './EmptyState.jsx';
+import { SkeletonCards } from './Skeleton.jsx';
+import { useAccountActions, useAccountState } from '../context/AccountContext.js';
+import { selectIsOffline } from '../store/selectors.js';
 
 /** Holds back an empty state until the server has confirmed that the account is empty. */
 export const FirstSyncGate = ({ placeholderHeights, children }) => {
