@@ -28,7 +28,7 @@ export function describeSurfWindow(surfWindow, { timezone, nowMs, uses24HourCloc
     if (kind === 'predicted') {
         return {
             timeText,
-            reasonText: `is likely ${formatRatingRange(peakHour.prediction)} out of 10 for you`,
+            reasonText: `is likely ${formatRatingRange(peakHour.prediction)} for you`,
         };
     }
     const reference = formatSessionReference(peakHour.matchedSession, { timezone, nowMs });

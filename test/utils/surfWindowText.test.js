@@ -24,7 +24,7 @@ function describeWindow(fields) {
 test.each([
     ['match', 'looks like your 10/10 on 14\u00A0Oct'],
     ['closest', 'comes closest to your 10/10 on 14\u00A0Oct'],
-    ['predicted', 'is likely 7–9 out of 10 for you'],
+    ['predicted', 'is likely 7–9 for you'],
 ])('a %s window "%s"', (kind, expectedText) => {
     expect(describeWindow({ kind })).toEqual({ timeText: 'Thu 08:00', reasonText: expectedText });
 });

@@ -52,14 +52,10 @@ export const TimelineCanvas = memo(function TimelineCanvas({
         <Canvas style={{ position: 'absolute', width, height: TIMELINE_HEIGHT * scale }}>
             <Group transform={transform}>
                 <RoundedRect {...getColumnProps(currentHourMs)} opacity={0.1} />
-                {picture && <Picture picture={picture} />}
                 {selectedHour && (
-                    <RoundedRect
-                        {...getColumnProps(selectedHour.timeMs)}
-                        style="stroke"
-                        strokeWidth={1.25}
-                    />
+                    <RoundedRect {...getColumnProps(selectedHour.timeMs)} opacity={0.16} />
                 )}
+                {picture && <Picture picture={picture} />}
             </Group>
         </Canvas>
     );
