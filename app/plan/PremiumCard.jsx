@@ -5,6 +5,7 @@ import { Card } from '../../components/Card.jsx';
 import { FeatureList } from '../../components/FeatureList.jsx';
 import { Column } from '../../components/Layout.jsx';
 import { Measurement } from '../../components/Measurement.jsx';
+import { useIsShortScreen } from '../../components/screenSize.js';
 import { SkeletonLine } from '../../components/Skeleton.jsx';
 import { SwellLines } from '../../components/SwellLines.jsx';
 import { SPACING, TEXT_STYLES } from '../../constants/theme.js';
@@ -15,6 +16,8 @@ const FEATURES = [
     { icon: 'notifications', text: 'Alerts for every one of them' },
     { icon: 'shield-checkmark', text: 'Cancel any time, keep your log' },
 ];
+
+const Illustration = () => !useIsShortScreen() && <SwellLines style={styles.illustration} />;
 
 const ExpiryLine = () => {
     const expiryDate = useAccountState(
@@ -47,7 +50,7 @@ const OfferLine = ({ offerState: { status, offer } }) => {
 
 export const PremiumCard = ({ isPremium, offerState }) => (
     <Card style={styles.card}>
-        <SwellLines style={styles.illustration} />
+        <Illustration />
         <Column gap="xs">
             <AppText variant="overline" color="accent">
                 Swellback Premium
@@ -62,6 +65,6 @@ export const PremiumCard = ({ isPremium, offerState }) => (
 );
 
 const styles = StyleSheet.create({
-    card: { flexGrow: 1, gap: SPACING.l, padding: SPACING.l, paddingTop: 0 },
-    illustration: { flexGrow: 1, minHeight: 56, marginHorizontal: -SPACING.l },
+    card: { flexGrow: 1, gap: SPACING.l, padding: SPACING.l },
+    illustration: { flexGrow: 1, minHeight: 96, margin: -SPACING.l, marginBottom: 0 },
 });
