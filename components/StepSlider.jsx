@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../constants/theme.js';
 import { useTheme } from '../context/ThemeContext.jsx';
 import { triggerSelectionHaptic } from '../utils/haptics.js';
+import { AppText } from './AppText.jsx';
+import { Row } from './Layout.jsx';
 
 /** A slider with a haptic on each step. `range` is `{ min, max }`; a null `value` is unset. */
 export const StepSlider = ({
@@ -52,6 +54,19 @@ export const StepSlider = ({
         />
     );
 };
+
+/** A StepSlider below a line with its `caption` and current value. */
+export const CaptionedSlider = ({ caption, ...sliderProps }) => (
+    <>
+        <Row justify="space-between">
+            <AppText color="textMuted">{caption}</AppText>
+            <AppText variant="bodyStrong" isTabular>
+                {sliderProps.valueText}
+            </AppText>
+        </Row>
+        <StepSlider {...sliderProps} />
+    </>
+);
 
 const styles = StyleSheet.create({
     slider: { height: MIN_TOUCH_SIZE },

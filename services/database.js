@@ -63,7 +63,7 @@ export function createDatabase(firestore) {
     }
 
     return {
-        subscribe: (target, listeners) =>
+        subscribeToCollection: (target, listeners) =>
             subscribeToCollection(firestore, { ...target, hasUnansweredWrite }, listeners),
 
         /** Offline, the promise stays unsettled and the SDK sends the write on reconnection. */

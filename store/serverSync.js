@@ -72,7 +72,7 @@ export function createServerSync(context, { onAccountDeleted }) {
         };
 
         cancelFunctions[collectionName]?.();
-        cancelFunctions[collectionName] = services.database.subscribe(
+        cancelFunctions[collectionName] = services.database.subscribeToCollection(
             { collectionName, uid, updatedAfterMs },
             { onChange, onDisconnect, onError },
         );

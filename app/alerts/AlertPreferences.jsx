@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText.jsx';
 import { DateTimeField } from '../../components/DateTimeField.jsx';
 import { InlineMessage } from '../../components/InlineMessage.jsx';
 import { Column, Row } from '../../components/Layout.jsx';
-import { StepSlider } from '../../components/StepSlider.jsx';
+import { CaptionedSlider } from '../../components/StepSlider.jsx';
 import { Toggle } from '../../components/Toggle.jsx';
 import { useAccountActions } from '../../context/AccountContext.js';
 import { getErrorMessage } from '../../utils/errorMessages.js';
@@ -44,13 +44,8 @@ export const AlertPreferences = ({ spot, rule, sessions, maxScore }) => {
     return (
         <>
             <View>
-                <Row justify="space-between">
-                    <AppText color="textMuted">Minimum score</AppText>
-                    <AppText variant="bodyStrong" isTabular>
-                        {minScore}
-                    </AppText>
-                </Row>
-                <StepSlider
+                <CaptionedSlider
+                    caption="Minimum score"
                     label="Minimum score"
                     value={minScore}
                     valueText={String(minScore)}

@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { Chip, ChipRow } from '../../components/Chip.jsx';
-import { OptionSheet } from '../../components/OptionSheet.jsx';
+import { useOptionSheet } from '../../components/useOptionSheet.jsx';
 
 const RATING_OPTIONS = [
     { value: null, label: 'Any rating' },
@@ -9,25 +8,21 @@ const RATING_OPTIONS = [
 ];
 
 const FilterChip = ({ title, options, value, onChange }) => {
-    const [isSheetOpen, setIsSheetOpen] = useState(false);
-    const { label } = options.find((option) => option.value === value);
+    const { selectedOption, openSheet, optionSheet } = useOptionSheet({
+        title,
+        options,
+        selectedValue: value,
+        onSelect: onChange,
+    });
     return (
         <>
             <Chip
-                label={label}
+                label={selectedOption.label}
                 icon="chevron-down"
                 isSelected={value !== null}
-                onPress={() => setIsSheetOpen(true)}
+                onPress={openSheet}
             />
-            {isSheetOpen && (
-                <OptionSheet
-                    title={title}
-                    options={options}
-                    selectedValue={value}
-                    onSelect={onChange}
-                    onClose={() => setIsSheetOpen(false)}
-                />
-            )}
+            {optionSheet}
         </>
     );
 };

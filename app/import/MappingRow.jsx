@@ -1,15 +1,18 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText.jsx';
 import { Tile } from '../../components/Card.jsx';
 import { ListRow } from '../../components/ListRow.jsx';
-import { OptionSheet } from '../../components/OptionSheet.jsx';
+import { useOptionSheet } from '../../components/useOptionSheet.jsx';
 import { MIN_TOUCH_SIZE } from '../../constants/theme.js';
 
 /** A row that shows the chosen one of `options` and opens a sheet to change it. */
 export const MappingRow = ({ title, detail, options, value, onChange }) => {
-    const [isSheetOpen, setIsSheetOpen] = useState(false);
-    const selectedOption = options.find((option) => option.value === value);
+    const { selectedOption, openSheet, optionSheet } = useOptionSheet({
+        title,
+        options,
+        selectedValue: value,
+        onSelect: onChange,
+    });
     const valueText = selectedOption?.label ?? 'Choose';
     return (
         <>
@@ -29,18 +32,10 @@ export const MappingRow = ({ title, detail, options, value, onChange }) => {
                         {valueText}
                     </AppText>
                 }
-                onPress={() => setIsSheetOpen(true)}
+                onPress={openSheet}
                 style={styles.row}
             />
-            {isSheetOpen && (
-                <OptionSheet
-                    title={title}
-                    options={options}
-                    selectedValue={value}
-                    onSelect={onChange}
-                    onClose={() => setIsSheetOpen(false)}
-                />
-            )}
+            {optionSheet}
         </>
     );
 };

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card.jsx';
 import { DateTimeField } from '../../components/DateTimeField.jsx';
 import { InlineMessage } from '../../components/InlineMessage.jsx';
 import { Row } from '../../components/Layout.jsx';
-import { StepSlider } from '../../components/StepSlider.jsx';
+import { CaptionedSlider } from '../../components/StepSlider.jsx';
 import { SPACING } from '../../constants/theme.js';
 import { useAccountState, useTodayDate } from '../../context/AccountContext.js';
 import { selectIsDeviceTime } from '../../store/selectors.js';
@@ -42,13 +42,8 @@ export const TimingCard = ({ input, errors, timezone, onChangeStart, onChangeDur
                 />
             </Row>
             <View>
-                <Row justify="space-between">
-                    <AppText color="textMuted">In the water</AppText>
-                    <AppText variant="bodyStrong" isTabular>
-                        {formatDuration(durationMin)}
-                    </AppText>
-                </Row>
-                <StepSlider
+                <CaptionedSlider
+                    caption="In the water"
                     label="Duration"
                     value={durationMin}
                     valueText={formatDuration(durationMin)}

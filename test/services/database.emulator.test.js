@@ -38,7 +38,7 @@ async function recordEvents(target) {
         }
         return events.find(isMatch);
     }
-    unsubscribe = database.subscribe(
+    unsubscribe = database.subscribeToCollection(
         { collectionName: 'sessions', uid: OWNER_UID, updatedAfterMs: 0, ...target },
         {
             onChange: recordEvent,

@@ -39,7 +39,7 @@ async function launchAndSync(durationMs) {
 
 const countFullDownloads = () =>
     device
-        .listRequests('subscribe')
+        .listRequests('subscribeToCollection')
         .filter((target) => target.collectionName === 'sessions' && target.updatedAfterMs === 0)
         .length;
 
@@ -131,7 +131,7 @@ describe('the session count', () => {
 test('a listener that fails is subscribed again', async () => {
     await signOutDevice(device);
     const subscribeSpy = jest
-        .spyOn(device.getServices().database, 'subscribe')
+        .spyOn(device.getServices().database, 'subscribeToCollection')
         .mockImplementation((target, { onError }) => {
             setTimeout(() => onError(new Error('Listen failed')));
             return () => {};

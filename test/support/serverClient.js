@@ -40,7 +40,7 @@ export function createServerClient(createOtherServices) {
                 await batch.commit();
             }
         },
-        async close() {
+        async closeClient() {
             await firestore.terminate();
             await deleteApp(app);
         },

@@ -75,7 +75,7 @@ export function setUpTestServer() {
         Object.assign(server, createServerClient(createMockServices));
         server.setSurfHours({ [THURSDAY_MORNING]: {} });
     });
-    afterEach(() => server.close());
+    afterEach(() => server.closeClient());
     return server;
 }
 

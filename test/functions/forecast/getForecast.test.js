@@ -40,10 +40,10 @@ test('each provider variable reaches its own field', async () => {
         swell_wave_period: 5,
         swell_wave_direction: 360,
     };
-    const intercept = interceptBody('/v1/marine', ({ hourly }) =>
+    const interceptRequest = interceptBody('/v1/marine', ({ hourly }) =>
         Object.entries(values).forEach(([name, value]) => hourly[name].fill(value)),
     );
-    const { hours } = await createTestService({ intercept }).service.getForecast(spot);
+    const { hours } = await createTestService({ interceptRequest }).service.getForecast(spot);
     expect(hours[0]).toMatchObject({
         waveHeightM: 1,
         wavePeriodS: 2,

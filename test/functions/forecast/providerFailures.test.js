@@ -81,13 +81,15 @@ test.each([
         /only nulls for swellPeriodS$/,
     ],
 ])('a marine response with %s is rejected', async (_, editBody, pattern) => {
-    const { service } = createTestService({ intercept: interceptBody('/v1/marine', editBody) });
+    const { service } = createTestService({
+        interceptRequest: interceptBody('/v1/marine', editBody),
+    });
     await expectFailure(service.getForecast(spot), conditionsUnavailable, pattern);
 });
 
 test('a metadata failure only changes the model run label', async () => {
-    const intercept = (url, forward) =>
-        url.pathname.endsWith('meta.json') ? new Response('', { status: 404 }) : forward();
-    const { hours } = await createTestService({ intercept }).service.getForecast(spot);
+    const interceptRequest = (url, forwardRequest) =>
+        url.pathname.endsWith('meta.json') ? new Response('', { status: 404 }) : forwardRequest();
+    const { hours } = await createTestService({ interceptRequest }).service.getForecast(spot);
     expect(hours.at(-1).source.modelRun).toBe('unknown');
 });

@@ -41,31 +41,31 @@ test.each([
 });
 
 test('a cell that the provider selects beyond 25 km is refused', async () => {
-    const intercept = interceptBody('/v1/marine', (body) =>
+    const interceptRequest = interceptBody('/v1/marine', (body) =>
         [body].flat().forEach((location) => (location.latitude = 38.4)),
     );
-    await expect(resolveWithTideModel(CARCAVELOS, { intercept })).rejects.toMatchObject(
+    await expect(resolveWithTideModel(CARCAVELOS, { interceptRequest })).rejects.toMatchObject(
         NO_OCEAN_DATA,
     );
 });
 
 test("the provider's HTTP 400 for a location without data means no ocean", async () => {
-    const intercept = () =>
+    const interceptRequest = () =>
         Response.json(
             { error: true, reason: 'No data is available for this location' },
             { status: 400 },
         );
-    await expect(resolveWithTideModel(CARCAVELOS, { intercept })).rejects.toMatchObject(
+    await expect(resolveWithTideModel(CARCAVELOS, { interceptRequest })).rejects.toMatchObject(
         NO_OCEAN_DATA,
     );
 });
 
 test('a sparse year of sea levels is an error', async () => {
-    const intercept = interceptBody('/v1/marine', ({ hourly }) =>
+    const interceptRequest = interceptBody('/v1/marine', ({ hourly }) =>
         hourly.sea_level_height_msl?.fill(null, 2000),
     );
     await expect(
-        createTestService({ intercept }).service.resolveSpotLocation(CARCAVELOS),
+        createTestService({ interceptRequest }).service.resolveSpotLocation(CARCAVELOS),
     ).rejects.toMatchObject({
         reason: ERROR_REASONS.conditionsUnavailable,
         message: expect.stringContaining('2000 of 8784 hours'),

@@ -5,19 +5,19 @@ import { NOW_MS } from '../../support/fixtures.js';
 
 /**
  * Returns a forecast service over the fake provider and an in-memory cache. A test may change
- * `state.nowMs` and `state.fault`. `intercept(url, forward)` replaces the provider's response.
+ * `state.nowMs` and `state.fault`. `interceptRequest(url, forwardRequest)` replaces the provider's response.
  */
 export function createTestService({
     nowMs = NOW_MS,
     fault = null,
-    intercept = (url, forward) => forward(),
+    interceptRequest = (url, forwardRequest) => forwardRequest(),
     cacheEntries = new Map(),
 } = {}) {
     const state = { nowMs, fault };
     const clock = { getNowMs: () => state.nowMs };
     const providerFetch = createFakeProviderFetch({ clock, getFault: async () => state.fault });
     const fetch = jest.fn(async (url, init) =>
-        intercept(new URL(url), () => providerFetch(url, init)),
+        interceptRequest(new URL(url), () => providerFetch(url, init)),
     );
     const cache = {
         get: async (key) => JSON.parse(cacheEntries.get(key) ?? 'null'),
@@ -30,10 +30,10 @@ export function createTestService({
     return { service, state, fetch, cacheEntries, getRequestedPaths };
 }
 
-/** Returns an `intercept` that lets `editBody(body, url)` mutate each response from `path`. */
+/** Returns an `interceptRequest` that lets `editBody(body, url)` mutate each response from `path`. */
 export function interceptBody(path, editBody) {
-    return async (url, forward) => {
-        const body = await (await forward()).json();
+    return async (url, forwardRequest) => {
+        const body = await (await forwardRequest()).json();
         if (url.pathname === path) {
             editBody(body, url);
         }

@@ -35,7 +35,7 @@ function createDatabase(documentsByCollection) {
 
     return {
         setDocuments,
-        subscribe({ collectionName }, { onChange }) {
+        subscribeToCollection({ collectionName }, { onChange }) {
             listeners[collectionName] = onChange;
             onChange({ documentsById: collections[collectionName] });
             return () => {};

@@ -97,10 +97,10 @@ export function createFakeDatabase({ server, device, sendRequest }) {
         });
 
     const database = {
-        subscribe(target, listeners) {
+        subscribeToCollection(target, listeners) {
             const changedIds = new Set(server.listIds(target.collectionName));
             const subscription = { target, listeners, changedIds, resultIds: new Set() };
-            device.requests.push({ name: 'subscribe', data: target });
+            device.requests.push({ name: 'subscribeToCollection', data: target });
             subscriptions.add(subscription);
             scheduleExchange();
             return () => subscriptions.delete(subscription);
