@@ -7,8 +7,8 @@ import { SessionForm } from './SessionForm.jsx';
 
 /**
  * Route parameters, all optional: `sessionId` to edit a session, `spotId` for the spot in view,
- * `isPastDay` to ask for the date, and `refusedWrite` to start
- * from the input of a write that the server refused.
+ * `isPastDay` to ask for the date, and `refusedWrite` to start from the input of a write that the
+ * server refused.
  */
 export const SessionEditorScreen = ({ navigation, route }) => {
     const { sessionId, spotId, isPastDay, refusedWrite } = route.params ?? {};

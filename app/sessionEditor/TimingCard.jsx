@@ -1,6 +1,5 @@
 import { DURATION_MINUTES_RANGE } from '@swellback/domain';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText.jsx';
 import { Card } from '../../components/Card.jsx';
 import { DateTimeField } from '../../components/DateTimeField.jsx';
 import { InlineMessage } from '../../components/InlineMessage.jsx';

@@ -1,11 +1,9 @@
 import { MAX_MINOR_MOVE_KM } from '@swellback/domain';
 import { Dialog } from '../../components/Dialog.jsx';
-import { useCloseScreen } from '../../components/useCloseScreen.js';
 import { formatDirectionName } from '../../utils/formatting.js';
 
 /** The questions that saving a spot can raise. `form` comes from useSpotForm. */
 export const SaveDialogs = ({ form }) => {
-    const closeScreen = useCloseScreen();
     const directionName = formatDirectionName(form.input.facingDeg);
     return (
         <>
@@ -25,7 +23,7 @@ export const SaveDialogs = ({ form }) => {
                     message="The arrow should point out to sea, because it decides which winds are offshore."
                     confirmLabel={`Yes, it faces ${directionName}`}
                     cancelLabel="Adjust the arrow"
-                    onConfirm={closeScreen}
+                    onConfirm={form.closeSavedForm}
                     onCancel={form.closeDialog}
                 />
             )}

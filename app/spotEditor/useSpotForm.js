@@ -41,6 +41,11 @@ export function useSpotForm({ spot, newSpotId, suggestedName = '' }) {
     const { values: details, errors } = validateFields(spotDetailsSchema, form.input);
     const openPlan = () => navigation.navigate('Plan', { limit: 'spots' });
 
+    function closeSavedForm() {
+        form.allowExit();
+        closeScreen();
+    }
+
     const saveAction = useAsyncAction(async () => {
         setOpenDialogName(null);
         try {
@@ -55,12 +60,11 @@ export function useSpotForm({ spot, newSpotId, suggestedName = '' }) {
             return;
         }
         triggerSuccessHaptic();
-        form.allowExit();
         // An arrow left at its initial bearing would invert the wind types on an east coast.
         if (!spot && details.facingDeg === INITIAL_FACING_DEG) {
             setOpenDialogName('facing');
         } else {
-            closeScreen();
+            closeSavedForm();
         }
     });
 
@@ -80,6 +84,7 @@ export function useSpotForm({ spot, newSpotId, suggestedName = '' }) {
         ...form,
         saveAction,
         submitForm,
+        closeSavedForm,
         openDialogName,
         closeDialog: () => setOpenDialogName(null),
     };
