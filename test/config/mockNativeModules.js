@@ -37,6 +37,5 @@ jest.mock('@shopify/react-native-skia', () => {
         require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
     );
     const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(fontBytes));
-    const getFont = require('lodash/memoize.js')((size) => Skia.Font(typeface, size));
-    return { ...skiaModule, useFont: (source, size) => getFont(size) };
+    return { ...skiaModule, loadData: async () => typeface };
 });

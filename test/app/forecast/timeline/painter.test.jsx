@@ -1,14 +1,20 @@
-import { Skia, useFont as loadFont } from '@shopify/react-native-skia';
+import { loadData, Skia } from '@shopify/react-native-skia';
 import range from 'lodash/range.js';
 import { createPainter } from '../../../../app/forecast/timeline/painter.js';
 
 const SIZE = 40;
 const CENTER = { x: SIZE / 2, y: SIZE / 2, color: '#000000' };
 
+let font;
+
+beforeAll(async () => {
+    font = Skia.Font(await loadData(), 12);
+});
+
 /** Rasterises a drawing and returns the number of opaque pixels in each pixel column. */
 function countColumnPixels(drawShape) {
     const surface = Skia.Surface.Make(SIZE, SIZE);
-    drawShape(createPainter(surface.getCanvas(), { strong: loadFont(null, 12) }));
+    drawShape(createPainter(surface.getCanvas(), { strong: font }));
     const pixels = surface.makeImageSnapshot().readPixels();
     const isOpaque = (x, y) => pixels[(y * SIZE + x) * 4 + 3] > 127;
     return range(SIZE).map((x) => range(SIZE).filter((y) => isOpaque(x, y)).length);
