@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../constants/theme.js';
 import { joinLabelParts } from '../utils/formatting.js';
-import { AppText } from './AppText.jsx';
 import { Card } from './Card.jsx';
 import { Icon } from './Icon.jsx';
-import { Column } from './Layout.jsx';
+import { RowLabel } from './RowLabel.jsx';
 
 /** A pressable row with a title, a detail line and a chevron. `Container` is Card or Tile. */
 export const ListRow = ({
@@ -23,16 +22,7 @@ export const ListRow = ({
         style={[styles.row, style]}
     >
         {leading}
-        <Column fill>
-            <AppText variant="bodyStrong" numberOfLines={2}>
-                {title}
-            </AppText>
-            {detail && (
-                <AppText variant="detail" color="textMuted">
-                    {detail}
-                </AppText>
-            )}
-        </Column>
+        <RowLabel title={title} detail={detail} />
         {trailing}
         {onPress && <Icon name="chevron-forward" size="small" color="textMuted" />}
     </Container>

@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { RADII, SPACING } from '../constants/theme.js';
 import { useStyles } from '../context/ThemeContext.jsx';
-import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
-import { Column } from './Layout.jsx';
 import { PressableScale } from './PressableScale.jsx';
+import { RowLabel } from './RowLabel.jsx';
 
 /** `role` is 'radio' or 'checkbox'. */
 export const OptionRow = ({ label, detail, role, isSelected, onPress }) => {
@@ -17,16 +16,7 @@ export const OptionRow = ({ label, detail, role, isSelected, onPress }) => {
             onPress={onPress}
             style={styles.row}
         >
-            <Column fill>
-                <AppText variant="bodyStrong" numberOfLines={2}>
-                    {label}
-                </AppText>
-                {detail && (
-                    <AppText variant="detail" color="textMuted">
-                        {detail}
-                    </AppText>
-                )}
-            </Column>
+            <RowLabel title={label} detail={detail} />
             <Icon
                 name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
                 size="large"

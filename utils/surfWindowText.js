@@ -1,20 +1,14 @@
 import {
     formatClockTime,
     formatDayName,
+    formatRatingRange,
     getLocalDateTime,
-    getRatingRange,
 } from '@swellback/domain';
 import { formatSessionReference } from './formatting.js';
 
 /** Formats a forecast hour as '08:00' or '8 am'. */
 export function formatHourTime(hour, uses24HourClock) {
     return formatClockTime(hour.localTime, uses24HourClock).replace(':00 ', ' ');
-}
-
-/** Formats a prediction as '7–9'. */
-export function formatRatingRange(prediction) {
-    const { low, high } = getRatingRange(prediction);
-    return low === high ? String(low) : `${low}–${high}`;
 }
 
 /** Returns `{ timeText, reasonText }`, such as 'Thu 08:00–11:00' and 'looks like your 10/10 on 14 Oct'. */

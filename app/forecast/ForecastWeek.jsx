@@ -1,4 +1,4 @@
-import { groupHoursByDay, HOUR_MS } from '@swellback/domain';
+import { groupHoursByDay, hasHourEnded } from '@swellback/domain';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { Banner } from '../../components/Banner.jsx';
 import { SourceCredit } from '../../components/SourceCredit.jsx';
@@ -23,7 +23,7 @@ export const ForecastWeek = ({ spot, sessions, scoredHours, tideEvents, initialH
     const days = useMemo(() => groupHoursByDay(hours, todayDate), [hours, todayDate]);
 
     const findHour = (timeMs) => hours.find((hour) => hour.timeMs === timeMs);
-    const currentHour = hours.find((hour) => hour.timeMs + HOUR_MS > nowMs);
+    const currentHour = hours.find((hour) => !hasHourEnded(hour, nowMs));
     // An old cache may lack the requested hour, whose sheet then opens when the refresh arrives.
     const requestedTimeMs = Date.parse(initialHourTime);
     const initialHour = findHour(requestedTimeMs) ?? currentHour;

@@ -1,9 +1,9 @@
+import { formatRatingRange } from '@swellback/domain';
 import { AppText } from '../../components/AppText.jsx';
 import { Icon } from '../../components/Icon.jsx';
 import { InlineMessage } from '../../components/InlineMessage.jsx';
 import { Row } from '../../components/Layout.jsx';
 import { useAccountState } from '../../context/AccountContext.js';
-import { formatRatingRange } from '../../utils/surfWindowText.js';
 import { getRatingUnlockText } from './ratingUnlockText.js';
 
 export const PredictedRating = ({ spotId, sessions, prediction }) => {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { groupHoursByDay, HOUR_MS, isReadySession, MATCH_SCORE } from '@swellback/domain';
+import { groupHoursByDay, hasHourEnded, isReadySession, MATCH_SCORE } from '@swellback/domain';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText.jsx';
 import { Card } from '../../components/Card.jsx';
@@ -40,7 +40,7 @@ function describeToday({ bestHour, sessions, nowMs, uses24HourClock }) {
     if (!bestHour?.score) {
         return bestHour ? 'No match today' : 'No score today';
     }
-    const hasPassed = bestHour.timeMs + HOUR_MS <= nowMs;
+    const hasPassed = hasHourEnded(bestHour, nowMs);
     return `Best today ${hasPassed ? 'was' : 'at'} ${formatHourTime(bestHour, uses24HourClock)}`;
 }
 

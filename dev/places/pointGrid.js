@@ -1,4 +1,4 @@
-import { computeDistanceKm } from '@swellback/domain';
+import { computeDistanceKm, convertToRadians } from '@swellback/domain';
 import range from 'lodash/range.js';
 
 const CELL_SIZE_DEG = 0.1;
@@ -27,7 +27,7 @@ export function createPointGrid(initialPoints = []) {
 
     function getCandidates({ lat, lon }, radiusKm) {
         const latRadiusDeg = radiusKm / KM_PER_DEG;
-        const columnIndexes = getCellRange(lon, latRadiusDeg / Math.cos((lat * Math.PI) / 180));
+        const columnIndexes = getCellRange(lon, latRadiusDeg / Math.cos(convertToRadians(lat)));
         return getCellRange(lat, latRadiusDeg).flatMap((rowIndex) =>
             columnIndexes.flatMap(
                 (columnIndex) => cells.get(getCellKey(rowIndex, columnIndex)) ?? [],

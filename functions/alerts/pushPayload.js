@@ -4,8 +4,8 @@ import {
     formatKeyConditions,
     formatLocalDate,
     formatPastDate,
+    formatRatingRange,
     getLocalDateTime,
-    getRatingRange,
 } from '@swellback/domain';
 import maxBy from 'lodash/maxBy.js';
 
@@ -32,8 +32,7 @@ function formatTitle({ kind, hour }, { spot, todayDate }) {
 
 function formatReason({ kind, hour }, { spot, todayDate }) {
     if (kind === 'predicted') {
-        const { low, high } = getRatingRange(hour.prediction);
-        return `is one you’d likely rate ${low === high ? low : `${low}–${high}`}`;
+        return `is one you’d likely rate ${formatRatingRange(hour.prediction)}`;
     }
     const { rating, startAt } = hour.matchedSession;
     const sessionDate = formatPastDate(getLocalDateTime(startAt, spot.timezone).date, todayDate);

@@ -160,3 +160,9 @@ export function getRatingRange({ rating, standardDeviation }) {
         high: clampRating(Math.round(rating + standardDeviation)),
     };
 }
+
+/** Formats a prediction as '7–9'. */
+export function formatRatingRange(prediction) {
+    const { low, high } = getRatingRange(prediction);
+    return low === high ? String(low) : `${low}–${high}`;
+}

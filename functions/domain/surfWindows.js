@@ -6,7 +6,7 @@ import takeWhile from 'lodash/takeWhile.js';
 import { MATCH_SCORE } from './matching.js';
 import { computeSquaredDistance, convertDistanceToSimilarity } from './similarity.js';
 import { isCompleteSnapshot } from './snapshots.js';
-import { HOUR_MS } from './time.js';
+import { hasHourEnded } from './time.js';
 
 /** A predicted rating below this is not worth a headline. */
 const MIN_HEADLINE_RATING = 5.5;
@@ -35,7 +35,7 @@ const WINDOW_KINDS = [
 ];
 
 function isUpcomingDaylightHour(hour, nowMs) {
-    return hour.isDaylight && hour.timeMs + HOUR_MS > nowMs;
+    return hour.isDaylight && !hasHourEnded(hour, nowMs);
 }
 
 function findWindowOfKind(scoredHours, nowMs, { kind, getValue, minPeakValue, getMinValue }) {

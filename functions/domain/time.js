@@ -18,3 +18,8 @@ export function getMidpointHour({ startAt, durationMin }) {
     const hourMs = Math.round(midpointMs / HOUR_MS) * HOUR_MS;
     return formatIsoTime(Math.max(hourMs, EARLIEST_SNAPSHOT_MS));
 }
+
+/** `hour.timeMs` is the start of the hour, in epoch milliseconds. */
+export function hasHourEnded(hour, nowMs) {
+    return hour.timeMs + HOUR_MS <= nowMs;
+}
